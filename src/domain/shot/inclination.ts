@@ -1,0 +1,20 @@
+import { RADIANS_PER_DEGREE } from '../../ballistics';
+
+/** An accelerometer reading in g. In both platforms' device axes, y points to the top edge. */
+export interface Acceleration {
+  x: number;
+  y: number;
+  z: number;
+}
+
+/**
+ * The elevation of the phone's top edge above the horizontal, in degrees. At rest iOS reports
+ * gravity (y = −1 when upright), and Android the reaction to it (y = +1).
+ */
+export function computeInclinationDeg(
+  { x, y, z }: Acceleration,
+  platform: 'ios' | 'android',
+): number {
+  const upwardY = platform === 'ios' ? -y : y;
+  return Math.atan2(upwardY, Math.hypot(x, z)) / RADIANS_PER_DEGREE;
+}
