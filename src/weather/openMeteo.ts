@@ -1,0 +1,17 @@
+import type { WeatherSource } from '../services';
+
+export const OPEN_METEO_BASE_URL = 'https://api.open-meteo.com';
+
+const QUERY =
+  'current=temperature_2m,relative_humidity_2m,surface_pressure&temperature_unit=fahrenheit';
+
+export function createOpenMeteoSource(fetchUrl: typeof fetch, baseUrl: string): WeatherSource {
+  return {
+    async fetchCurrent({ latitude, longitude }, signal) {
+      const url = `${baseUrl}/v1/forecast?latitude=${latitude}&longitude=${longitude}&${QUERY}`;
+      // Without credentials, no cookie can link one lookup to the next.
+      const response = await fetchUrl(url, { signal, credentials: 'omit' });
+      return { status: response.status, body: await response.text() };
+    },
+  };
+}
