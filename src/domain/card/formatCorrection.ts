@@ -85,12 +85,17 @@ export function getCorrectionUnit(
   return { clicks: 'clicks', dial: rifle.dialUnit, holdover: units.length.symbol }[mode];
 }
 
+export function formatWithArrow({ text, direction }: DirectedFigure): string {
+  if (!direction) return text;
+  return (direction === 'up' ? '▲' : '▼') + text;
+}
+
 /** An elevation as plain text, for widgets and paper: "▲14", "▼1.75", "14.1 high". */
 export function formatCorrectionText(figures: CorrectionFigures, mode: CorrectionMode): string {
   const { text, direction } = figures[mode];
-  if (!direction) return text;
-  if (mode === 'holdover') return `${text} ${HOLD_WORDS[direction]}`;
-  return (direction === 'up' ? '▲' : '▼') + text;
+  return mode === 'holdover' && direction
+    ? `${text} ${HOLD_WORDS[direction]}`
+    : formatWithArrow(figures[mode]);
 }
 
 /** "dial up 14 clicks, 3.50 MOA, or hold 12.5 inches high", with the rifle's own mode first. */

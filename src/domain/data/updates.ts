@@ -1,6 +1,7 @@
 import { MAX_CUSTOM_LOAD_COUNT, type CustomLoadValues } from '../loads/load';
 import { createFailure, createSuccess, type Result } from '../result';
 import { MAX_RIFLE_COUNT, type Rifle, type RifleValues } from '../rifles/rifle';
+import { formatNameList } from '../units/format';
 import { findActiveRifle, type Settings, type UserData } from './userData';
 
 // Pure transitions of the user data. A failure's message is shown to the user.
@@ -8,7 +9,6 @@ import { findActiveRifle, type Settings, type UserData } from './userData';
 export const RIFLE_LIMIT_MESSAGE = `Range Card holds up to ${MAX_RIFLE_COUNT} rifles. Delete one to add another.`;
 export const CUSTOM_LOAD_LIMIT_MESSAGE = `Range Card holds up to ${MAX_CUSTOM_LOAD_COUNT} of your own loads. Delete one to add another.`;
 const MISSING_RIFLE_MESSAGE = 'This rifle has been deleted.';
-const MAX_LISTED_NAME_COUNT = 3;
 
 export interface RecordStamp {
   id: string;
@@ -88,20 +88,20 @@ export function saveCustomLoad(
 export function formatRiflesUsingLoad(rifles: readonly Rifle[], id: string): string | null {
   const names = rifles
     .filter(({ loadRef }) => loadRef.kind === 'custom' && loadRef.id === id)
-    .map(({ name }) => `“${name}”`);
-  if (names.length === 0) return null;
-  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
-  const listedText = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-  return unlistedCount > 0 ? `${listedText} and ${unlistedCount} more` : listedText;
+    .map(({ name }) => name);
+  return names.length > 0 ? formatNameList(names) : null;
+}
+
+export function findLoadDeletionError({ rifles }: UserData, id: string): string | null {
+  const rifleNames = formatRiflesUsingLoad(rifles, id);
+  return (
+    rifleNames && `This load is used by ${rifleNames}. Choose another load there, then delete it.`
+  );
 }
 
 export function deleteCustomLoad(data: UserData, id: string): Result<UserData> {
-  const rifleNames = formatRiflesUsingLoad(data.rifles, id);
-  if (rifleNames) {
-    return createFailure(
-      `This load is used by ${rifleNames}. Choose another load there, then delete it.`,
-    );
-  }
+  const error = findLoadDeletionError(data, id);
+  if (error) return createFailure(error);
   return createSuccess({ ...data, customLoads: data.customLoads.filter((load) => load.id !== id) });
 }
 

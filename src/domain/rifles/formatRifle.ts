@@ -16,7 +16,10 @@ export function formatClickValue({ clickValue, dialUnit }: RifleValues): string 
 }
 
 /** "200 yd zero", or with an offset "2 in high at 100 yd". */
-export function formatZero({ zeroRangeYd, zeroOffsetIn }: RifleValues, units: UnitSystem): string {
+export function formatZero(
+  { zeroRangeYd, zeroOffsetIn }: Pick<RifleValues, 'zeroRangeYd' | 'zeroOffsetIn'>,
+  units: UnitSystem,
+): string {
   const rangeText = formatQuantity(zeroRangeYd, units.distance, 1);
   if (zeroOffsetIn === 0) return `${rangeText} zero`;
   const offsetText = formatQuantity(Math.abs(zeroOffsetIn), units.length, 2);

@@ -18,3 +18,13 @@ export function computeInclinationDeg(
   const upwardY = platform === 'ios' ? -y : y;
   return Math.atan2(upwardY, Math.hypot(x, z)) / RADIANS_PER_DEGREE;
 }
+
+/** Weight of a new reading. At 20 readings a second it damps hand tremor and the jolt of a tap. */
+const SMOOTHING_FACTOR = 0.25;
+
+/** An exponential moving average, which starts at the first reading. */
+export function smoothInclination(previousDeg: number | null, readingDeg: number): number {
+  return previousDeg === null
+    ? readingDeg
+    : previousDeg + SMOOTHING_FACTOR * (readingDeg - previousDeg);
+}

@@ -62,3 +62,15 @@ export function formatCount(count: number, singularNoun: string): string {
 export function joinDetails(...parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+const MAX_LISTED_NAME_COUNT = 3;
+
+/** "“A”, “B”, “C” and 2 more". */
+export function formatNameList(names: readonly string[]): string {
+  const listedText = names
+    .slice(0, MAX_LISTED_NAME_COUNT)
+    .map((name) => `“${name}”`)
+    .join(', ');
+  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
+  return unlistedCount > 0 ? `${listedText} and ${unlistedCount} more` : listedText;
+}

@@ -5,15 +5,16 @@ import {
 } from '../atmosphere/conditions';
 import { formatConditionsSource } from '../atmosphere/formatConditions';
 import { buildCard, type Card } from '../card/buildCard';
-import { formatCorrectionText, getCorrectionUnit } from '../card/formatCorrection';
+import { formatCorrectionText, formatWithArrow, getCorrectionUnit } from '../card/formatCorrection';
 import { formatRow } from '../card/formatRow';
 import { formatInterval } from '../card/formatSummary';
 import { formatLoadName } from '../loads/formatLoad';
+import { parseJson } from '../parseJson';
 import { formatClickValue } from '../rifles/formatRifle';
 import { joinDetails } from '../units/format';
 
 export const WIDGET_PAYLOAD_VERSION = 1;
-export const WIDGET_ROW_COUNT = 6;
+const WIDGET_ROW_COUNT = 6;
 
 export const WIDGET_EMPTY_TEXT = { title: 'No rifle set', message: 'Open Range Card to add one' };
 
@@ -23,6 +24,8 @@ export interface WidgetRow {
   path: string;
   /** The rifle's own way of correcting, with its direction: "▲14", "14.1 high". */
   correction: string;
+  /** For the lock screen, where a hold has an arrow in place of its word. */
+  shortCorrection: string;
 }
 
 export interface WidgetCard {
@@ -55,6 +58,7 @@ export function formatWidgetCard(card: Card): WidgetCard {
   const { rifle, units } = card;
   const { interval } = card.pointBlank;
   const rows = card.rows.slice(0, WIDGET_ROW_COUNT);
+  const correctionUnit = getCorrectionUnit(rifle.correctionMode, card);
   const hasReferenceRow = rows.some((row) => row.isReference);
   return {
     rifleId: rifle.id,
@@ -64,7 +68,8 @@ export function formatWidgetCard(card: Card): WidgetCard {
     headings: {
       range: units.distance.symbol + (hasReferenceRow ? ' *ref' : ''),
       path: units.length.symbol,
-      correction: getCorrectionUnit(rifle.correctionMode, card),
+      correction: correctionUnit,
+      shortCorrection: rifle.correctionMode === 'holdover' ? 'hold' : correctionUnit,
     },
     rows: rows.map((row) => {
       const text = formatRow(row, card, 'compact');
@@ -72,6 +77,7 @@ export function formatWidgetCard(card: Card): WidgetCard {
         range: text.range + (row.isReference ? '*' : ''),
         path: text.path,
         correction: formatCorrectionText(text.elevation, rifle.correctionMode),
+        shortCorrection: formatWithArrow(text.elevation[rifle.correctionMode]),
       };
     }),
     loadText: formatLoadName(card.load, units),
@@ -98,6 +104,12 @@ export function buildWidgetPayload(
     };
   }
   return payload;
+}
+
+/** Reads a payload that the app stored as JSON. Null if it is damaged or of another version. */
+export function parseWidgetPayload(text: string): WidgetPayload | null {
+  const payload = parseJson(text) as WidgetPayload | undefined;
+  return payload?.version === WIDGET_PAYLOAD_VERSION ? payload : null;
 }
 
 /** The card to show at `nowMs`. A time before the payload's means that the clock has changed. */
