@@ -257,7 +257,7 @@ const WALKS = [
     'holdover',
     async (page, capture) => {
       await capture('card');
-      await press(page, /^300 yards/);
+      await press(page, /^200 yards/);
       await capture('shot');
       await press(page, 'Back');
       await pageToEnd(page);

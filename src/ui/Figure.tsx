@@ -5,7 +5,10 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { colors, fontFamilies, MIN_FIGURE_SIZE, type ColorName } from './tokens';
 
-// Advance widths of Barlow Semi Condensed SemiBold with tabular numerals, in em.
+/** From this size, a strong figure is bold. */
+const LARGE_FIGURE_SIZE = 30;
+
+// Advance widths of Barlow Semi Condensed with tabular numerals, in em.
 const DIGIT_WIDTH_EM = 0.52;
 const POINT_WIDTH_EM = 0.25;
 
@@ -32,7 +35,9 @@ export function Figure({
   color = 'textPrimary',
   isStrong = true,
 }: FigureProps): ReactElement {
-  const fontFamily = isStrong ? fontFamilies.figureStrong : fontFamilies.figure;
+  const strongFamily =
+    size >= LARGE_FIGURE_SIZE ? fontFamilies.figureLarge : fontFamilies.figureStrong;
+  const fontFamily = isStrong ? strongFamily : fontFamilies.figure;
   return (
     <NativeText
       allowFontScaling={false}

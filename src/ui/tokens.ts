@@ -30,4 +30,5 @@ export const fontFamilies = {
   textStrong: 'Barlow_600SemiBold',
   figure: 'BarlowSemiCondensed_500Medium',
   figureStrong: 'BarlowSemiCondensed_600SemiBold',
+  figureLarge: 'BarlowSemiCondensed_700Bold',
 } as const;

@@ -9,13 +9,14 @@ import {
   formatMuzzleVelocity,
 } from '../../domain/loads/formatLoad';
 import { getLoad } from '../../domain/loads/library';
+import { joinDetails } from '../../domain/units/format';
 import { useCommands, useSnapshot } from '../../state/hooks';
 import { Button, IconButton } from '../../ui/Button';
 import { OptionDialog } from '../../ui/Dialog';
 import { Icon } from '../../ui/Icon';
-import { layout } from '../../ui/layout';
+import { layout, useIsShortScreen } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../../ui/tokens';
+import { colors, fontFamilies, radii, spacing, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useAddRifle } from '../shared/useAddRifle';
 import { useCommandRunner } from '../shared/useCommandRunner';
@@ -55,6 +56,9 @@ export function CardHeader({ card }: { card: Card }): ReactElement {
   const navigation = useNavigation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { rifle, load, units } = card;
+  // No-break spaces keep the velocity with its source when the line wraps.
+  const velocityText = formatMuzzleVelocity(card.muzzleVelocity, units).replaceAll(' ', '\u00A0');
+  const loadTextStyle = useIsShortScreen() ? styles.compactLoadText : styles.loadText;
 
   return (
     <View style={styles.header}>
@@ -88,14 +92,9 @@ export function CardHeader({ card }: { card: Card }): ReactElement {
           />
         </View>
       </View>
-      <View style={styles.loadLine}>
-        <Text variant="detail" color="textSecondary" style={styles.loadText}>
-          {formatLoadName(load, units)}
-        </Text>
-        <Text variant="detail" style={styles.loadText}>
-          {formatMuzzleVelocity(card.muzzleVelocity, units)}
-        </Text>
-      </View>
+      <Text variant="detail" color="textSecondary" style={loadTextStyle}>
+        {joinDetails(formatLoadName(load, units), velocityText)}
+      </Text>
       {isPickerOpen && <RiflePicker card={card} onDismiss={() => setIsPickerOpen(false)} />}
     </View>
   );
@@ -113,14 +112,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceRaised,
   },
-  longName: { fontSize: 16, lineHeight: 19 },
+  longName: { fontFamily: fontFamilies.figureStrong, fontSize: 15, lineHeight: 18 },
   // The negative margin aligns the icon, not its touch target, with the screen's gutter.
   actions: { flexDirection: 'row', marginRight: -10 },
-  loadLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  loadText: { flexShrink: 1, fontSize: 14, lineHeight: 18 },
+  loadText: { fontSize: 14, lineHeight: 18 },
+  compactLoadText: { fontSize: 13, lineHeight: 16 },
 });

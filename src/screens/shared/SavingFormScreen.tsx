@@ -1,42 +1,14 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import { FormProvider, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import type { Result } from '../../domain/result';
-import { Dialog } from '../../ui/Dialog';
 import { FormFooter } from '../../ui/form/FormFooter';
 import { FormScrollView } from '../../ui/form/FormScrollView';
 import type { DraftForm } from '../../ui/form/useDraftForm';
 import { StackScreen } from '../../ui/Screen';
-
-/** Asks before the screen is left with unsaved changes. */
-function DiscardGuard({ canLeave }: { canLeave: () => boolean }): ReactElement | null {
-  const navigation = useNavigation();
-  const { isDirty } = useFormState();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(isDirty, ({ data }) => {
-    if (canLeave()) return navigation.dispatch(data.action);
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
-
-  if (!blockedAction) return null;
-  function discardChanges(action: NavigationAction): void {
-    setBlockedAction(null);
-    navigation.dispatch(action);
-  }
-  return (
-    <Dialog
-      title="Discard your changes?"
-      message="What you entered here has not been saved."
-      dismissLabel="Keep editing"
-      onDismiss={() => setBlockedAction(null)}
-      action={{ label: 'Discard', variant: 'danger', onPress: () => discardChanges(blockedAction) }}
-    />
-  );
-}
+import { DiscardGuard } from './DiscardGuard';
 
 interface SavingFormScreenProps<Draft extends FieldValues, Values> {
   form: DraftForm<Draft, Values>;

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -43,10 +42,15 @@ interface TruingResultProps {
   card: Card;
   velocity: TruedVelocity;
   onRevise: () => void;
+  onSaved: () => void;
 }
 
-export function TruingResult({ card, velocity, onRevise }: TruingResultProps): ReactElement {
-  const navigation = useNavigation();
+export function TruingResult({
+  card,
+  velocity,
+  onRevise,
+  onSaved,
+}: TruingResultProps): ReactElement {
   const commands = useCommands();
   const showMessage = useSnackbar();
   const [saveError, setSaveError] = useState<string | null>(null);
@@ -61,7 +65,7 @@ export function TruingResult({ card, velocity, onRevise }: TruingResultProps): R
     const result = await commands.updateRifle(rifle.id, { measuredMvFps: mvFps });
     if (!result.ok) return setSaveError(result.message);
     showMessage(`${rifle.name} now uses ${formatQuantity(mvFps, units.velocity)}.`);
-    if (navigation.isFocused()) navigation.goBack();
+    onSaved();
   }
 
   return (
@@ -78,7 +82,7 @@ export function TruingResult({ card, velocity, onRevise }: TruingResultProps): R
             {formatValue(mvFps, units.velocity)}
           </Quantity>
           <Text>
-            {`± ${formatQuantity(uncertaintyFps, units.velocity)} for half a click. The card now uses ${formatMuzzleVelocity(card.muzzleVelocity, units)}.`}
+            {`± ${formatQuantity(uncertaintyFps, units.velocity)} for half a click. Until you save it, the card uses ${formatMuzzleVelocity(card.muzzleVelocity, units)}.`}
           </Text>
         </View>
         <Button label="Change what I entered" isCompact onPress={onRevise} />

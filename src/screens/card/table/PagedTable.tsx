@@ -62,7 +62,6 @@ export function PagedTable({ card }: { card: Card }): ReactElement {
   return (
     <>
       <View
-        testID="card-table"
         style={styles.table}
         onLayout={({ nativeEvent }) => setRowsHeight(nativeEvent.layout.height - HEADING_HEIGHT)}
       >
@@ -100,12 +99,14 @@ export function PagedTable({ card }: { card: Card }): ReactElement {
             isCompact
             disabled={startIndex === 0}
             onPress={() => turnPage(-1)}
+            style={styles.pageButton}
           />
           <Button
             label="Farther"
             isCompact
             disabled={startIndex === lastStartIndex}
             onPress={() => turnPage(1)}
+            style={styles.pageButton}
           />
         </View>
       </View>
@@ -126,7 +127,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   footer: { ...layout.row, paddingHorizontal: spacing.lg, paddingVertical: 6 },
-  atmosphere: { flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+  atmosphere: {
+    flexBasis: 180,
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+  },
   footnote: { fontSize: 13, lineHeight: 16 },
-  pager: { ...layout.row, gap: 6 },
+  pager: { ...layout.row, flexGrow: 1, gap: 6 },
+  pageButton: { flexGrow: 1, paddingHorizontal: 6 },
 });

@@ -4,27 +4,34 @@ import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-na
 import type { Card } from '../../../domain/card/buildCard';
 import { getCorrectionUnit } from '../../../domain/card/formatCorrection';
 import { formatCardWind } from '../../../domain/card/formatRow';
+import { Icon, type IconName } from '../../../ui/Icon';
 import { colors, fontFamilies, spacing } from '../../../ui/tokens';
 import { HEADING_HEIGHT, SECONDARY_MODES, type TableLayout } from './tableLayout';
 
 interface HeadingProps {
   lines: [string, string];
+  icon?: IconName;
   color?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-function Heading({ lines, color = colors.textMuted, style }: HeadingProps): ReactElement {
+function Heading({
+  lines: [title, subtitle],
+  icon,
+  color = colors.textMuted,
+  style,
+}: HeadingProps): ReactElement {
   return (
     <View style={[styles.heading, style]}>
-      {lines.map((line, index) => (
-        <Text
-          key={index}
-          allowFontScaling={false}
-          style={[styles.line, index === 0 && styles.firstLine, { color }]}
-        >
-          {line}
+      <View style={styles.title}>
+        {icon && <Icon name={icon} size={13} color="textMuted" />}
+        <Text allowFontScaling={false} style={[styles.line, styles.firstLine, { color }]}>
+          {title}
         </Text>
-      ))}
+      </View>
+      <Text allowFontScaling={false} style={[styles.line, { color }]}>
+        {subtitle}
+      </Text>
     </View>
   );
 }
@@ -63,6 +70,7 @@ export function TableHeadings({
           formatCardWind(units).replace('mph', 'MPH'),
           `${units.length.symbol} · ${rifle.dialUnit}`,
         ]}
+        icon="weather-windy"
         style={{ width: widths.wind }}
       />
       <Heading
@@ -84,5 +92,6 @@ const styles = StyleSheet.create({
   heading: { alignItems: 'flex-end' },
   leading: { alignItems: 'flex-start' },
   line: { fontFamily: fontFamilies.figure, fontSize: 13, lineHeight: 16 },
-  firstLine: { fontFamily: fontFamilies.figureStrong, letterSpacing: 0.5 },
+  firstLine: { fontFamily: fontFamilies.figureStrong },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 1 },
 });

@@ -154,7 +154,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.textMuted,
   },
   column: { alignItems: 'flex-end' },
-  firstLine: { flexDirection: 'row', alignItems: 'center', height: 32 },
+  firstLine: { flexDirection: 'row', alignItems: 'center', height: 29 },
   spread: { justifyContent: 'space-between' },
   tags: { flexDirection: 'row', alignItems: 'center', height: 25, gap: 3 },
   correction: { flexDirection: 'row', alignItems: 'center', gap: 2 },

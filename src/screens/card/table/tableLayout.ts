@@ -5,8 +5,8 @@ import type { CorrectionMode } from '../../../domain/rifles/rifle';
 import { estimateFigureWidth } from '../../../ui/Figure';
 import { MIN_FIGURE_SIZE } from '../../../ui/tokens';
 
-export const HEADING_HEIGHT = 40;
-export const MIN_ROW_HEIGHT = 60;
+export const HEADING_HEIGHT = 38;
+export const MIN_ROW_HEIGHT = 56;
 export const MAX_ROW_HEIGHT = 76;
 export const ARROW_SIZE_RATIO = 0.42;
 
@@ -38,11 +38,13 @@ const TYPE_STEPS: TypeStep[] = [
 ];
 
 /** What the headings and two row tags need. */
-const MIN_WIDTHS = { rangeAndPath: 124, correction: 56, wind: 56, velocity: 44 };
-const RANGE_PATH_GAP = 8;
+const MIN_WIDTHS = { rangeAndPath: 124, correction: 56, wind: 56, velocity: 46 };
+const RANGE_PATH_GAP = 12;
+/** Extra space that keeps the wind and the velocity from reading as one number. */
+const VELOCITY_GAP = 5;
 const HOLD_WORD_WIDTH = 27;
 /** Spare width per gap. There are five: three between the columns and two inside the highlighted one. */
-const MIN_GAP = 5;
+const MIN_GAP = 4;
 const GAP_COUNT = 5;
 
 type ColumnWidths = typeof MIN_WIDTHS;
@@ -81,10 +83,12 @@ function measureColumns(
       measure(figureSize, (text) => text.wind),
       measure(MIN_FIGURE_SIZE, (text) => text.windDial),
     ),
-    velocity: Math.max(
-      MIN_WIDTHS.velocity,
-      measure(MIN_FIGURE_SIZE, (text) => text.energy),
-    ),
+    velocity:
+      VELOCITY_GAP +
+      Math.max(
+        MIN_WIDTHS.velocity,
+        measure(MIN_FIGURE_SIZE, (text) => text.energy),
+      ),
   };
 }
 

@@ -15,7 +15,7 @@ import {
   type Load,
 } from '../../../domain/loads/load';
 import type { RifleDraft } from '../../../domain/rifles/rifleDraft';
-import { joinDetails } from '../../../domain/units/format';
+
 import { isDraftBlank, parseDraft } from '../../../domain/validation/drafts';
 import { useUnits } from '../../../state/hooks';
 import { FieldRow } from '../../../ui/form/FieldRow';
@@ -33,8 +33,9 @@ const CONFIRM_ZERO_ADVICE = 'A new load shoots to a new point: confirm the zero 
 function LoadButton({ load, onPress }: { load: Load | null; onPress: () => void }): ReactElement {
   const units = useUnits();
   const { fieldState } = useController<RifleDraft>({ name: 'loadRef' });
+  const cartridgeLine = load && !isCustomLoad(load) ? `${getCartridgeLabel(load)}\n` : '';
   const subtitle = load
-    ? joinDetails(!isCustomLoad(load) && getCartridgeLabel(load), formatLoadFigures(load, units))
+    ? cartridgeLine + formatLoadFigures(load, units)
     : 'Factory ammunition, or your own';
   return (
     <ListRow

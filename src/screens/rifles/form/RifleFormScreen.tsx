@@ -42,9 +42,9 @@ function CardRangesSection(): ReactElement {
       <ChoiceField<RifleDraft, number>
         name="rangeStep"
         label="Step"
-        options={RANGE_STEPS.map((step) => ({ value: step, label: `${step} ${symbol}` }))}
+        options={RANGE_STEPS.map((step) => ({ value: step, label: `Every ${step}` }))}
       />
-      <Text variant="caption">{`The step between rows. A card reaches ${getMaxDisplayRange(units)} ${symbol} at most.`}</Text>
+      <Text variant="caption">{`A card reaches ${getMaxDisplayRange(units)} ${symbol} at most.`}</Text>
     </Section>
   );
 }

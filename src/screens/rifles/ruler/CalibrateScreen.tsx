@@ -13,7 +13,7 @@ import { Button } from '../../../ui/Button';
 import { layout } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
-import { colors, spacing } from '../../../ui/tokens';
+import { colors, fontFamilies, spacing } from '../../../ui/tokens';
 import { useCalibration } from '../../shared/useCalibration';
 import { DraggableLine, HANDLE_SIZE } from './DraggableLine';
 import { FineStepButtons } from './FineStepButtons';
@@ -127,7 +127,12 @@ const styles = StyleSheet.create({
     borderColor: colors.textSecondary,
     backgroundColor: colors.surfaceRaised,
   },
-  topLabel: { margin: spacing.sm, marginRight: spacing.md, letterSpacing: 0 },
+  topLabel: {
+    marginTop: spacing.xs,
+    marginRight: 6,
+    fontFamily: fontFamilies.figureStrong,
+    letterSpacing: 0,
+  },
   stripe: {
     flex: 1,
     width: 56,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { layout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { colors, spacing, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
+import { colors, fontFamilies, spacing, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
 
 export const HANDLE_SIZE = TOUCH_TARGET_SIZE;
 
@@ -78,7 +78,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   line: { flex: 1, height: LINE_WIDTH, backgroundColor: colors.textPrimary },
-  label: { position: 'absolute', right: HANDLE_SIZE + spacing.xs, letterSpacing: 0 },
+  label: {
+    position: 'absolute',
+    right: HANDLE_SIZE + spacing.sm,
+    fontFamily: fontFamilies.figureStrong,
+    letterSpacing: 0,
+  },
   above: { top: spacing.xs },
   below: { bottom: spacing.xs },
   handle: {

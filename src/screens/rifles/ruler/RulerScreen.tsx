@@ -68,7 +68,12 @@ function Ruler({ calibration }: { calibration: Calibration }): ReactElement {
 
   function applyReading(): void {
     if (sightHeightIn === null) return setWasRefused(true);
-    setFields({ sightHeightIn: createNumberDraft(sightHeightIn, units.length) });
+    // Both decimals stay, so that the field shows the reading as the ruler did: "1.50".
+    const text = formatFixed(
+      convertToDisplay(sightHeightIn, units.length),
+      units.length.inputDecimals,
+    );
+    setFields({ sightHeightIn: { ...createNumberDraft(sightHeightIn, units.length), text } });
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -91,7 +96,9 @@ function Ruler({ calibration }: { calibration: Calibration }): ReactElement {
           { top: scale(positions.scope), height: scale(positions.bolt - positions.scope) },
         ]}
       />
-      <RulerTicks scale={scale} unit={rulerUnit} height={height} />
+      <View style={StyleSheet.absoluteFill}>
+        <RulerTicks scale={scale} unit={rulerUnit} height={height} />
+      </View>
       {renderLine('scope', 'Scope centre')}
       {renderLine('bolt', 'Bolt centre')}
     </>

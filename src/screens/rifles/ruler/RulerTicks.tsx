@@ -5,7 +5,7 @@ import Svg, { Path, Text } from 'react-native-svg';
 import { convertToStored, UNITS } from '../../../domain/units/units';
 import { colors, fontFamilies } from '../../../ui/tokens';
 
-export const TICKS_WIDTH = 56;
+const TICKS_WIDTH = 56;
 
 export type RulerUnit = 'inch' | 'millimetre';
 
