@@ -23,6 +23,7 @@ function createPlatformProject(platform) {
 // `*.test.ts` runs once on plain Node; `*.test.tsx` runs under each platform preset.
 module.exports = {
   testTimeout: 60_000,
+  globalSetup: '<rootDir>/test/buildWidgetRuntime.js',
   projects: [
     {
       ...sharedOptions,

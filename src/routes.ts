@@ -43,9 +43,8 @@ export type EditorScreenProps<Name extends keyof EditorParams> = NativeStackScre
 >;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` this way.
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation types `useNavigation` this way.
     interface RootParamList extends RootParams {}
   }
 }

@@ -1,10 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
 import { createDefaultSettings } from '../src/domain/data/userData';
 import { loadUserData } from '../src/storage/userDataStorage';
 import { createTestServices, flushPromises } from './createTestServices';
+
+/** The tab navigator updates its state once more, on a 32 ms timer. */
+const TAB_TRANSITION_MS = 40;
 
 /** Runs `action`, then lets every promise and render that it causes finish. */
 export async function runAndSettle(action = () => {}) {
@@ -17,7 +21,7 @@ export async function runAndSettle(action = () => {}) {
 async function launchApp(services) {
   await render(<App services={services} />);
   await screen.findAllByRole('button');
-  await runAndSettle();
+  await runAndSettle(() => sleep(TAB_TRANSITION_MS));
 }
 
 /** Starts the app on a database that holds `seed`. `configure` sets up the fakes first. */
@@ -52,7 +56,7 @@ export const choose = (name) => press(name, 'radio');
 
 export async function openTab(name) {
   await fireEvent.press(screen.getAllByText(name).at(-1));
-  await runAndSettle();
+  await runAndSettle(() => sleep(TAB_TRANSITION_MS));
 }
 
 export async function fillFields(textsByLabel) {

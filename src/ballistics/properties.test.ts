@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createRealArbitrary, PROPERTY_OPTIONS } from '../../test/arbitraries';
 import { findOptimalZero, findPointBlankRange, getTrajectoryPoint, solveTrajectory } from '.';

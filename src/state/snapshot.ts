@@ -42,7 +42,8 @@ export function deriveSnapshot(
   const { settings } = data;
   const units = UNIT_SYSTEMS[settings.distanceUnit];
   const conditions = reuseIfEqual(resolveConditions(settings, nowMs), previous?.conditions);
-  const hasLookupResult = lookup.failure !== null || settings.observation !== null;
+  const isFirstAttempt =
+    lookup.isInProgress && lookup.failure === null && settings.observation === null;
   return {
     data,
     units,
@@ -51,6 +52,6 @@ export function deriveSnapshot(
     card: buildActiveCard(data, conditions, previous?.card),
     lookup: reuseIfEqual(lookup, previous?.lookup),
     isLookupUnavailable:
-      settings.isLookupEnabled && conditions.source !== 'local' && hasLookupResult,
+      settings.isLookupEnabled && conditions.source !== 'local' && !isFirstAttempt,
   };
 }

@@ -40,7 +40,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      onPress={isBusy ? undefined : () => onPress()}
+      onPress={isBusy ? undefined : () => void onPress()}
       style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
       {...props}
     >

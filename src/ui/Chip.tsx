@@ -19,6 +19,7 @@ export function Chip({ label, onPress, isSelected }: ChipProps): ReactElement {
   return (
     <Touchable
       role={opensList ? 'button' : 'radio'}
+      aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.target}

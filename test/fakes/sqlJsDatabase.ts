@@ -1,16 +1,19 @@
 import initSqlJs from 'sql.js';
 
+import type { Database, DatabaseFile } from '../../src/services';
+
 const pendingSqlJs = initSqlJs();
 
-/**
- * The app's `Database` on real SQLite. `onStatement` sees each statement first, and fails it by
- * throwing. The transaction method mirrors expo-sqlite's.
- */
-export async function createSqlJsDatabase(bytes = undefined) {
-  const { Database } = await pendingSqlJs;
-  const connection = new Database(bytes);
-  const database = {
-    onStatement: (_sql) => {},
+export interface SqlJsDatabase extends Database {
+  /** Sees each statement first, and fails it by throwing. */
+  onStatement: (sql: string) => void;
+}
+
+/** The app's `Database` on real SQLite. The transaction method mirrors expo-sqlite's. */
+export async function createSqlJsDatabase(): Promise<SqlJsDatabase> {
+  const connection = new (await pendingSqlJs).Database();
+  const database: SqlJsDatabase = {
+    onStatement() {},
     async execAsync(sql) {
       database.onStatement(sql);
       connection.exec(sql);
@@ -19,11 +22,11 @@ export async function createSqlJsDatabase(bytes = undefined) {
       database.onStatement(sql);
       connection.run(sql, params);
     },
-    async getAllAsync(sql) {
+    async getAllAsync<Row>(sql: string) {
       database.onStatement(sql);
-      const [result] = connection.exec(sql);
-      return (result?.values ?? []).map((row) =>
-        Object.fromEntries(result.columns.map((name, index) => [name, row[index]])),
+      const { columns = [], values = [] } = connection.exec(sql)[0] ?? {};
+      return values.map(
+        (row) => Object.fromEntries(columns.map((name, index) => [name, row[index]])) as Row,
       );
     },
     async withTransactionAsync(task) {
@@ -40,9 +43,14 @@ export async function createSqlJsDatabase(bytes = undefined) {
   return database;
 }
 
+interface SqlJsDatabaseFile extends DatabaseFile {
+  database: SqlJsDatabase;
+  archived: SqlJsDatabase[];
+}
+
 /** A `DatabaseFile` whose contents survive a restart of the app. */
-export async function createSqlJsDatabaseFile() {
-  const file = {
+export async function createSqlJsDatabaseFile(): Promise<SqlJsDatabaseFile> {
+  const file: SqlJsDatabaseFile = {
     database: await createSqlJsDatabase(),
     archived: [],
     open: async () => file.database,

@@ -36,6 +36,6 @@ export function countLoadsBy(
   key: 'maker' | 'cartridgeId',
 ): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const load of loads) counts.set(load[key], (counts.get(load[key]) ?? 0) + 1);
+  loads.forEach((load) => counts.set(load[key], (counts.get(load[key]) ?? 0) + 1));
   return counts;
 }

@@ -1,6 +1,6 @@
 import { CARTRIDGES, FACTORY_LOADS } from './library';
 import type { Cartridge, CustomLoad, FactoryLoad } from './load';
-import { buildLabelTerms, buildTerms, tokenizeQuery } from './searchTerms';
+import { buildLabelTerms, buildTerms, joinTokens, tokenizeQuery } from './searchTerms';
 
 const MAKER_ALIASES: Record<string, string> = { 'Sellier & Bellot': 'S&B', PPU: 'Prvi Partizan' };
 
@@ -8,10 +8,15 @@ const MAKER_ALIASES: Record<string, string> = { 'Sellier & Bellot': 'S&B', PPU: 
 const MAX_TRIMMED_LETTER_COUNT = 2;
 const TRIMMABLE_TOKEN = /[a-z]{6}$/;
 
+interface IndexedLoad<Item> {
+  load: Item;
+  terms: string;
+}
+
 interface IndexedCartridge {
   cartridge: Cartridge;
   terms: string;
-  loads: { load: FactoryLoad; terms: string }[];
+  loads: IndexedLoad<FactoryLoad>[];
 }
 
 export interface SearchIndex {
@@ -70,9 +75,10 @@ function correctSpelling(token: string, vocabulary: string): string {
 }
 
 /**
- * The cartridges and loads that match every word of `query`. Loads whose cartridge matches more of
- * the query come first, so that "6.5" lists 6.5 mm loads before 65 gr ones; within a rank, the
- * cartridges in `preferredCartridgeIds` lead.
+ * The cartridges and loads that match every word of `query`. Cartridges rank by, in order:
+ * 1. how many words they match, so that "6.5" lists 6.5 mm loads before 65 gr ones;
+ * 2. whether they match those words as a phrase, so that "300 win mag" precedes "300 Win Short Mag";
+ * 3. whether they are in `preferredCartridgeIds`.
  */
 export function searchLibrary(
   query: string,
@@ -82,25 +88,29 @@ export function searchLibrary(
   const tokens = tokenizeQuery(query).map((token) => correctSpelling(token, index.vocabulary));
   const rankedEntries = index.cartridges
     .map((entry) => {
-      const loadTokens = tokens.filter((token) => !entry.terms.includes(token));
+      const cartridgeTokens = tokens.filter((token) => entry.terms.includes(token));
+      const loadTokens = tokens.filter((token) => !cartridgeTokens.includes(token));
+      const isPhraseMatch = entry.terms.includes(joinTokens(cartridgeTokens));
       const isPreferred = preferredCartridgeIds.includes(entry.cartridge.id);
-      return { entry, loadTokens, rank: loadTokens.length - (isPreferred ? 0.5 : 0) };
+      return {
+        entry,
+        loadTokens,
+        rank: 4 * loadTokens.length - 2 * Number(isPhraseMatch) - Number(isPreferred),
+      };
     })
     .sort((first, second) => first.rank - second.rank);
 
   const result: SearchResult = { cartridges: [], loads: [] };
   for (const { entry, loadTokens } of rankedEntries) {
     if (loadTokens.length === 0) result.cartridges.push(entry.cartridge);
-    for (const { load, terms } of entry.loads) {
-      if (containsAllTokens(terms, loadTokens)) result.loads.push(load);
-    }
+    result.loads.push(...selectMatches(entry.loads, loadTokens));
   }
   return result;
 }
 
 export function searchCustomLoads(query: string, loads: readonly CustomLoad[]): CustomLoad[] {
-  const tokens = tokenizeQuery(query);
-  return loads.filter((load) => containsAllTokens(getCustomLoadTerms(load), tokens));
+  const indexedLoads = loads.map((load) => ({ load, terms: getCustomLoadTerms(load) }));
+  return selectMatches(indexedLoads, tokenizeQuery(query));
 }
 
 const termsByCustomLoad = new WeakMap<CustomLoad, string>();
@@ -111,9 +121,9 @@ function getCustomLoadTerms(load: CustomLoad): string {
   return terms;
 }
 
-function containsAllTokens(terms: string, tokens: readonly string[]): boolean {
-  for (const token of tokens) {
-    if (!terms.includes(token)) return false;
-  }
-  return true;
+/** The loads that match every token. */
+function selectMatches<Item>(indexedLoads: IndexedLoad<Item>[], tokens: readonly string[]): Item[] {
+  return tokens
+    .reduce((matches, token) => matches.filter(({ terms }) => terms.includes(token)), indexedLoads)
+    .map(({ load }) => load);
 }

@@ -37,3 +37,8 @@ export function tokenizeQuery(query: string): string[] {
     .filter((token) => token !== '' && !IGNORED_TOKENS.has(token))
     .map((token) => TERM_START + token);
 }
+
+/** The token that matches `tokens` as consecutive words. */
+export function joinTokens(tokens: readonly string[]): string {
+  return TERM_START + tokens.map((token) => token.slice(TERM_START.length)).join('');
+}

@@ -1,7 +1,6 @@
-import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { z } from 'zod';
 
-import { convertToStored, UNITS } from '../units/units';
+import { UNITS } from '../units/units';
 import { createBoundedSchema, isWithinLimits } from '../validation/limits';
 
 /** ISO/IEC 7810 ID-1. */
@@ -38,9 +37,4 @@ export function isCalibrationCurrent(calibration: Calibration, screen: ScreenMet
   return (
     widthDp === screen.widthDp && heightDp === screen.heightDp && pixelRatio === screen.pixelRatio
   );
-}
-
-/** Maps a length in inches to dp; `invert` maps back. */
-export function createRulerScale({ dpPerMm }: Calibration): ScaleLinear<number, number> {
-  return scaleLinear([0, convertToStored(1, UNITS.millimetre)], [0, dpPerMm]);
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { scaleLinear } from 'd3-scale';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RIFLE_LIMITS } from '../../../domain/rifles/rifle';
-import { createRulerScale, type Calibration } from '../../../domain/ruler/calibration';
+import type { Calibration } from '../../../domain/ruler/calibration';
 import { appendSymbol, formatFixed } from '../../../domain/units/format';
 import { convertToDisplay, convertToStored, UNITS } from '../../../domain/units/units';
 import { createNumberDraft, parseDraft } from '../../../domain/validation/drafts';
@@ -41,7 +42,11 @@ function Ruler({ calibration }: { calibration: Calibration }): ReactElement {
   const units = useUnits();
   const { form, setFields } = useRifleEditor();
   const { height } = useCanvasSize();
-  const scale = useMemo(() => createRulerScale(calibration), [calibration]);
+  // From inches to dp.
+  const scale = useMemo(
+    () => scaleLinear([0, convertToStored(1, UNITS.millimetre)], [0, calibration.dpPerMm]),
+    [calibration],
+  );
   const draftHeightIn = parseDraft(form.getValues('sightHeightIn'), RIFLE_LIMITS.sightHeightIn);
   const [positions, moveLine] = useRulerLines(scale, height, draftHeightIn ?? FALLBACK_GAP_IN);
   const [rulerUnit, setRulerUnit] = useState<RulerUnit>(units.id === 'yd' ? 'inch' : 'millimetre');
