@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Bundles only the Paper components in use, as Paper's documentation advises.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

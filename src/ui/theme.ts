@@ -1,5 +1,5 @@
 import { DarkTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { colors, fontFamilies } from './tokens';
 
@@ -27,26 +27,62 @@ const TYPE_SCALE = {
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
+/** Every Material colour role, so that no component can fall back to a white or purple default. */
+const PAPER_COLORS: MD3Theme['colors'] = {
+  primary: colors.textPrimary,
+  onPrimary: colors.background,
+  primaryContainer: colors.surfaceSelected,
+  onPrimaryContainer: colors.textPrimary,
+  secondary: colors.textSecondary,
+  onSecondary: colors.background,
+  secondaryContainer: colors.surfaceRaised,
+  onSecondaryContainer: colors.textPrimary,
+  tertiary: colors.textMuted,
+  onTertiary: colors.background,
+  tertiaryContainer: colors.surfaceRaised,
+  onTertiaryContainer: colors.textPrimary,
+  error: colors.error,
+  onError: colors.background,
+  errorContainer: colors.surface,
+  onErrorContainer: colors.error,
+  background: colors.background,
+  onBackground: colors.textPrimary,
+  surface: colors.surface,
+  onSurface: colors.textPrimary,
+  surfaceVariant: colors.surfaceRaised,
+  onSurfaceVariant: colors.textSecondary,
+  surfaceDisabled: colors.surface,
+  onSurfaceDisabled: colors.textMuted,
+  inverseSurface: colors.surfaceSelected,
+  inverseOnSurface: colors.textPrimary,
+  inversePrimary: colors.textPrimary,
+  outline: colors.outline,
+  outlineVariant: colors.outline,
+  shadow: colors.background,
+  scrim: colors.backdrop,
+  backdrop: colors.backdrop,
+  elevation: {
+    level0: 'transparent',
+    level1: colors.surface,
+    level2: colors.surface,
+    level3: colors.surface,
+    level4: colors.surfaceRaised,
+    level5: colors.surfaceRaised,
+  },
+};
+
+// Not derived from `MD3DarkTheme`: Paper's Babel plugin cannot map that name, and importing it
+// bundles the whole library.
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  version: 3,
+  isV3: true,
+  dark: true,
+  roundness: 4,
+  animation: { scale: 1 },
+  colors: PAPER_COLORS,
   fonts: {
     ...configureFonts({ config: { fontFamily: fontFamilies.text, fontWeight: '400' } }),
     ...TYPE_SCALE,
-  },
-  colors: {
-    ...MD3DarkTheme.colors,
-    primary: colors.textPrimary,
-    onPrimary: colors.background,
-    background: colors.background,
-    onBackground: colors.textPrimary,
-    surface: colors.surface,
-    onSurface: colors.textPrimary,
-    onSurfaceVariant: colors.textSecondary,
-    inverseSurface: colors.surfaceSelected,
-    inverseOnSurface: colors.textPrimary,
-    outline: colors.outline,
-    error: colors.error,
-    backdrop: colors.backdrop,
   },
 };
 

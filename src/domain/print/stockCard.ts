@@ -34,6 +34,7 @@ export const STOCK_CARD_STYLES = `
   .stock table { margin-top: 2pt; }
   .stock th { border-bottom: 0.75pt solid #000; }
   .stock td { font-size: ${FONT_SIZES.figure}pt; border-bottom: 0.25pt solid #000; }
+  .stock .marks { font-size: 90%; }
   .stock footer { margin-top: auto; }
   .scale { margin: 12pt auto 0; width: 5in; font-size: 10pt; text-align: center; }
   .scale div { height: 6pt; margin: 8pt auto 2pt; border: 0.75pt solid #000; border-top: 0; }
@@ -103,7 +104,7 @@ function renderRow(row: CardRow, card: Card, height: number): Html {
     card.rifle.correctionMode,
   ).split(' ');
   return html`<tr style="height: ${height}pt">
-    <td>${text.range}<small>${marks}</small></td>
+    <td>${text.range}<span class="marks">${marks}</span></td>
     <td>${text.path}</td>
     <td>${figure}${holdWord && html`<small> ${holdWord}</small>`}</td>
     <td>${text.wind}</td>
@@ -135,7 +136,7 @@ export function renderStockCardPages(card: Card, content: PrintContent): Html[] 
             <th>Range<br />${units.distance.symbol}</th>
             <th>Path<br />${units.length.symbol}</th>
             <th>${rifle.correctionMode === 'holdover' ? 'Hold' : 'Dial'}<br />${getCorrectionUnit(rifle.correctionMode, card)}</th>
-            <th>${formatCardWind(units)}<br />${units.length.symbol}</th>
+            <th>Wind, ${units.length.symbol}<br />${formatCardWind(units)}</th>
           </tr>
           ${rows.map((row) => renderRow(row, card, rowHeight))}
         </table>
