@@ -112,6 +112,17 @@ test('a handload zeroed at home gives a card for a mountain with no signal', asy
   await expect(findControl(page, '300 yards')).toHaveAccessibleName(/path 0\.\d inches high/);
 });
 
+test('typing in a number field replaces its value', async ({ page }) => {
+  await openApp(page, 'hunter');
+  await openTab(page, 'Rifles');
+  await press(page, 'Edit Tikka');
+
+  await page.getByText('Zero range').click();
+  await page.keyboard.type('250', { delay: 50 });
+
+  await expect(findField(page, 'Zero range')).toHaveValue('250');
+});
+
 test('the first error scrolls into view on Save', async ({ page }) => {
   await emulatePhone(page, PHONES[0]);
   await openApp(page, 'hunter');

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 
 import { Button, type ButtonProps } from './Button';
@@ -27,18 +27,16 @@ function DialogFrame({
 }: DialogProps): ReactElement {
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="height" style={layout.fill}>
-        <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
-          <Text role="heading" variant="title" style={styles.title}>
-            {title}
-          </Text>
-          {children}
-          <View style={styles.actions}>
-            <Button label={dismissLabel} onPress={onDismiss} isCompact style={styles.action} />
-            {action && <Button variant="primary" isCompact style={styles.action} {...action} />}
-          </View>
-        </PaperDialog>
-      </KeyboardAvoidingView>
+      <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+        {children}
+        <View style={styles.actions}>
+          <Button label={dismissLabel} onPress={onDismiss} isCompact style={styles.action} />
+          {action && <Button variant="primary" isCompact style={styles.action} {...action} />}
+        </View>
+      </PaperDialog>
     </Portal>
   );
 }

@@ -35,15 +35,18 @@ export function Figure({
   color = 'textPrimary',
   isStrong = true,
 }: FigureProps): ReactElement {
+  // The explicit height stops a shorter parent from clamping the text, which clips it on a phone.
+  const lineHeight = Math.ceil(size * 1.1);
   const strongFamily =
     size >= LARGE_FIGURE_SIZE ? fontFamilies.figureLarge : fontFamilies.figureStrong;
   const fontFamily = isStrong ? strongFamily : fontFamilies.figure;
   return (
     <NativeText
       allowFontScaling={false}
+      numberOfLines={1}
       style={[
         styles.figure,
-        { fontFamily, fontSize: size, lineHeight: Math.ceil(size * 1.1), color: colors[color] },
+        { fontFamily, fontSize: size, lineHeight, height: lineHeight, color: colors[color] },
       ]}
     >
       {children}
@@ -68,5 +71,5 @@ export function Quantity({ unit, ...figureProps }: FigureProps & { unit: string 
 }
 
 const styles = StyleSheet.create({
-  figure: { fontVariant: ['tabular-nums'], includeFontPadding: false },
+  figure: { flexShrink: 0, fontVariant: ['tabular-nums'], includeFontPadding: false },
 });

@@ -9,8 +9,12 @@ export function createOpenMeteoSource(fetchUrl: typeof fetch, baseUrl: string): 
   return {
     async fetchCurrent({ latitude, longitude }, signal) {
       const url = `${baseUrl}/v1/forecast?latitude=${latitude}&longitude=${longitude}&${QUERY}`;
-      // Without credentials, no cookie can link one lookup to the next.
-      const response = await fetchUrl(url, { signal, credentials: 'omit' });
+      // No cookie links one lookup to the next, and no HTTP cache keeps the coordinates.
+      const response = await fetchUrl(url, {
+        signal,
+        credentials: 'omit',
+        headers: { 'Cache-Control': 'no-store' },
+      });
       return { status: response.status, body: await response.text() };
     },
   };

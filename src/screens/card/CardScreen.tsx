@@ -8,6 +8,7 @@ import { useSnapshot } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { TabScreen } from '../../ui/Screen';
+import { DenseTextArea } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useAddRifle } from '../shared/useAddRifle';
 import { useKeepAwake } from '../shared/useKeepAwake';
@@ -49,7 +50,7 @@ function UnreachableZero({ card }: { card: Card }): ReactElement {
 
 function RifleCard({ card }: { card: Card }): ReactElement {
   const handleTouch = useKeepAwake();
-  const { id, rangeStart, rangeStep } = card.rifle;
+
   return (
     <TabScreen onTouchStart={handleTouch}>
       {/* The card is fixed. It scrolls only where large text leaves the table no room. */}
@@ -59,7 +60,7 @@ function RifleCard({ card }: { card: Card }): ReactElement {
         {card.isZeroReachable ? (
           <>
             <PointBlankSummary card={card} />
-            <PagedTable key={`${id} ${rangeStart} ${rangeStep}`} card={card} />
+            <PagedTable card={card} />
           </>
         ) : (
           <UnreachableZero card={card} />
@@ -71,7 +72,13 @@ function RifleCard({ card }: { card: Card }): ReactElement {
 
 export function CardScreen(): ReactElement {
   const card = useSnapshot((snapshot) => snapshot.card);
-  return card ? <RifleCard card={card} /> : <EmptyCard />;
+  return card ? (
+    <DenseTextArea>
+      <RifleCard card={card} />
+    </DenseTextArea>
+  ) : (
+    <EmptyCard />
+  );
 }
 
 const styles = StyleSheet.create({ content: { flexGrow: 1, paddingTop: spacing.xs } });

@@ -17,6 +17,9 @@ export const DARK_INPUT_PROPS = {
 } satisfies TextInputProps;
 
 interface InputBoxProps extends Omit<TextInputProps, 'onBlur' | 'onFocus'> {
+  onChangeText: (text: string) => void;
+  /** Selects the text on focus, so that typing replaces it. */
+  selectsOnFocus?: boolean;
   label: string;
   hasError: boolean;
   onBlur: () => void;
@@ -30,6 +33,8 @@ export function InputBox({
   label,
   hasError,
   onBlur,
+  onChangeText,
+  selectsOnFocus = false,
   unitSymbol,
   accessory,
   ...inputProps
@@ -39,8 +44,20 @@ export function InputBox({
   const scroller = useFormScroller();
   const [isFocused, setIsFocused] = useState(false);
 
+  // Not `selectTextOnFocus`: Android applies it at the next layout, which can follow the first
+  // keystroke, and then the second digit replaces the first.
+  const [selection, setSelection] = useState<TextInputProps['selection']>();
+
+  function handleChangeText(text: string): void {
+    setSelection(undefined);
+    onChangeText(text);
+  }
+
   function handleFocusChange(hasFocus: boolean): void {
     setIsFocused(hasFocus);
+    setSelection(
+      hasFocus && selectsOnFocus ? { start: 0, end: inputProps.value?.length } : undefined,
+    );
     scroller?.setFocusedView(hasFocus ? boxRef.current : null);
     if (!hasFocus) onBlur();
   }
@@ -65,6 +82,9 @@ export function InputBox({
             ref={inputRef}
             aria-label={label}
             accessibilityHint={unitSymbol}
+            selection={selection}
+            onSelectionChange={() => setSelection(undefined)}
+            onChangeText={handleChangeText}
             onFocus={() => handleFocusChange(true)}
             onBlur={() => handleFocusChange(false)}
             style={[

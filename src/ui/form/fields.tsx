@@ -79,8 +79,8 @@ export function NumberField<Draft extends FieldValues>({
         hasError={fieldState.invalid}
         unitSymbol={unitOptions ? undefined : draft.unit.symbol}
         keyboardType="decimal-pad"
-        // Typing replaces the old number, except a lone sign that the sign button has just entered.
-        selectTextOnFocus={draft.text !== MINUS_SIGN}
+        // A lone sign, just entered with the sign button, must survive the digits that follow.
+        selectsOnFocus={draft.text !== MINUS_SIGN}
         accessory={signButton}
       />
       {unitOptions && (

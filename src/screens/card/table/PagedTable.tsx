@@ -43,20 +43,24 @@ export function PagedTable({ card }: { card: Card }): ReactElement {
   const { system } = useServices();
   const { width } = useWindowDimensions();
   const [rowsHeight, setRowsHeight] = useState(INITIAL_PAGE_SIZE * MIN_ROW_HEIGHT);
-  const [anchorIndex, setAnchorIndex] = useState(0);
+  // Another rifle, or another grid, starts on its first page.
+  const gridKey = `${card.rifle.id} ${card.rifle.rangeStart} ${card.rifle.rangeStep}`;
+  const [position, setPosition] = useState({ gridKey, index: 0 });
+  if (position.gridKey !== gridKey) setPosition({ gridKey, index: 0 });
 
   const pageSize = Math.max(MIN_PAGE_SIZE, Math.floor(rowsHeight / MIN_ROW_HEIGHT));
   const rowHeight = Math.min(MAX_ROW_HEIGHT, rowsHeight / Math.min(pageSize, card.rows.length));
   // The last page is filled from the end, so that it never holds a lone row.
   const lastStartIndex = Math.max(0, card.rows.length - pageSize);
-  const startIndex = Math.min(anchorIndex, lastStartIndex);
+  const startIndex = Math.min(position.index, lastStartIndex);
   const rows = card.rows.slice(startIndex, startIndex + pageSize);
   const tableLayout = computeTableLayout(rows, card, width - 2 * spacing.lg);
   const { widths } = tableLayout;
 
   function turnPage(pageDelta: number): void {
     system.triggerHaptic();
-    setAnchorIndex(Math.max(0, (Math.ceil(startIndex / pageSize) + pageDelta) * pageSize));
+    const pageIndex = Math.max(0, Math.ceil(startIndex / pageSize) + pageDelta);
+    setPosition({ gridKey, index: pageIndex * pageSize });
   }
 
   return (

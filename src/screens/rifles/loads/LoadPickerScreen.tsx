@@ -1,8 +1,17 @@
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { getCartridge, getLoad } from '../../../domain/loads/library';
 import { isCustomLoad, type Load } from '../../../domain/loads/load';
+import { getSearchIndex } from '../../../domain/loads/search';
 import { formatCount } from '../../../domain/units/format';
 import type { EditorScreenProps } from '../../../routes';
 import { useSnapshot } from '../../../state/hooks';
@@ -52,6 +61,11 @@ export function LoadPickerScreen({
     [text, maker, cartridgeId, ownCartridgeIds, customLoads],
   );
 
+  const listRef = useRef<FlatList<PickerItem>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [text, maker]);
+  // The index is built after the screen has opened and before the first keystroke.
+  useEffect(() => navigation.addListener('transitionEnd', getSearchIndex), [navigation]);
+
   const handleSelect = useCallback(
     (load: Load) => {
       Keyboard.dismiss();
@@ -90,7 +104,9 @@ export function LoadPickerScreen({
             title={item.cartridge.name}
             accessory={
               <View style={layout.row}>
-                <Text variant="detail">{formatCount(item.loadCount, 'load')}</Text>
+                <Text variant="detail" maxFontSizeMultiplier={1.2}>
+                  {formatCount(item.loadCount, 'load')}
+                </Text>
                 <Icon name="chevron-right" color="textMuted" />
               </View>
             }
@@ -142,9 +158,8 @@ export function LoadPickerScreen({
           message="Try fewer words, or enter the figures from your box."
         />
       ) : (
-        // The key returns the list to its top for each new result.
         <FlatList
-          key={`${text}:${maker}`}
+          ref={listRef}
           data={items}
           renderItem={renderItem}
           ItemSeparatorComponent={Divider}

@@ -1,4 +1,4 @@
-import { countLoadsBy, FACTORY_LOADS } from '../../../domain/loads/library';
+import { CARTRIDGES, countLoadsBy, FACTORY_LOADS } from '../../../domain/loads/library';
 import type { Cartridge, CustomLoad, Load } from '../../../domain/loads/load';
 import { searchCustomLoads, searchLibrary } from '../../../domain/loads/search';
 import { formatCount } from '../../../domain/units/format';
@@ -46,11 +46,8 @@ function createCartridgeItem(cartridge: Cartridge): PickerItem {
   };
 }
 
-function listCartridges(
-  cartridges: Cartridge[],
-  { ownCartridgeIds, customLoads }: PickerQuery,
-): PickerItem[] {
-  const items = cartridges.map(createCartridgeItem);
+function listCartridges({ ownCartridgeIds, customLoads }: PickerQuery): PickerItem[] {
+  const items = CARTRIDGES.map(createCartridgeItem);
   const ownItems = items.filter(({ key }) => ownCartridgeIds.includes(key));
   const otherItems = items.filter((item) => !ownItems.includes(item));
   return [
@@ -62,10 +59,10 @@ function listCartridges(
 
 export function buildPickerContent(query: PickerQuery): PickerContent {
   const { text, maker, cartridgeId } = query;
+  if (!cartridgeId && text.trim() === '')
+    return { items: listCartridges(query), loadCountsByMaker: null };
+
   const result = searchLibrary(text, query.ownCartridgeIds);
-  if (!cartridgeId && text.trim() === '') {
-    return { items: listCartridges(result.cartridges, query), loadCountsByMaker: null };
-  }
 
   const matches = cartridgeId
     ? result.loads

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../../../ui/layout';
 import { BackButton } from '../../../ui/Screen';
-import { Text } from '../../../ui/Text';
+import { DenseTextArea, Text } from '../../../ui/Text';
 import { colors, spacing } from '../../../ui/tokens';
 
 const CONTROLS_WIDTH_RATIO = 0.47;
@@ -59,7 +59,7 @@ export function MeasuringLayout({
           style={layout.fill}
           contentContainerStyle={styles.content}
         >
-          {children}
+          <DenseTextArea>{children}</DenseTextArea>
         </ScrollView>
         <View style={styles.footer}>{footer}</View>
       </View>
