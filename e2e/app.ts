@@ -6,7 +6,7 @@ export async function openApp(page, scenario) {
 }
 
 /** Presses the visible control whose accessible name starts with `name`. */
-export async function press(page, name, role = 'button') {
+export async function pressControl(page, name, role = 'button') {
   await findControl(page, name, role).click();
 }
 
@@ -52,7 +52,7 @@ export async function dragLine(page, name, distancePx) {
 
 export async function chooseBackupFile(page, text) {
   const pendingChooser = page.waitForEvent('filechooser');
-  await press(page, 'Restore from a file');
+  await pressControl(page, 'Restore from a file');
   await (
     await pendingChooser
   ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
@@ -60,7 +60,7 @@ export async function chooseBackupFile(page, text) {
 
 export async function downloadBackup(page) {
   const pendingDownload = page.waitForEvent('download');
-  await press(page, 'Save a backup');
+  await pressControl(page, 'Save a backup');
   const chunks = await (await (await pendingDownload).createReadStream()).toArray();
   return Buffer.concat(chunks).toString();
 }

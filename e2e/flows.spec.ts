@@ -11,7 +11,7 @@ import {
   openApp,
   openTab,
   PHONES,
-  press,
+  pressControl,
   readCardRows,
 } from './app';
 
@@ -21,12 +21,12 @@ test('a fresh start reaches a card in five taps and a search, and keeps it after
   page,
 }) => {
   await openApp(page);
-  await press(page, 'Add a rifle');
-  await press(page, 'Choose a load');
+  await pressControl(page, 'Add a rifle');
+  await pressControl(page, 'Choose a load');
   await findField(page, 'Search loads').click();
   await page.keyboard.type('30-06 core lokt 180');
-  await press(page, /Core-Lokt Pointed Soft Point/);
-  await press(page, 'Save rifle');
+  await pressControl(page, /Core-Lokt Pointed Soft Point/);
+  await pressControl(page, 'Save rifle');
   const expectedRows = await readCardRows(page);
   expect(expectedRows[0]).toMatch(/^100 yards: path 0\.0 inches; dial 0 clicks/);
 
@@ -38,12 +38,12 @@ test('a fresh start reaches a card in five taps and a search, and keeps it after
 test('dragging the ruler sets the sight height', async ({ page }) => {
   await openApp(page, 'uncalibrated');
   await openTab(page, 'Rifles');
-  await press(page, 'Edit Tikka');
-  await press(page, 'Measure');
-  await press(page, /^Save$/);
+  await pressControl(page, 'Edit Tikka');
+  await pressControl(page, 'Measure');
+  await pressControl(page, /^Save$/);
 
   await dragLine(page, 'Bolt centre', -0.25 * DP_PER_INCH);
-  await press(page, /^Use$/);
+  await pressControl(page, /^Use$/);
 
   await expect(findField(page, 'Sight height')).toHaveValue('1.50');
 });
@@ -52,8 +52,8 @@ test('the ruler spans 3 in on the smallest screen', async ({ page }) => {
   await emulatePhone(page, PHONES[0]);
   await openApp(page, 'hunter');
   await openTab(page, 'Rifles');
-  await press(page, 'Edit Tikka');
-  await press(page, 'Measure');
+  await pressControl(page, 'Edit Tikka');
+  await pressControl(page, 'Measure');
 
   await dragLine(page, 'Scope centre', -170);
   await dragLine(page, 'Bolt centre', 170);
@@ -65,17 +65,17 @@ test('a backup restored on an empty phone gives the same card', async ({ page })
   await openApp(page, 'hunter');
   const expectedRows = await readCardRows(page);
   await openTab(page, 'Settings');
-  await press(page, 'Back up and restore');
+  await pressControl(page, 'Back up and restore');
   const backupText = await downloadBackup(page);
 
   await openApp(page);
   await expect(page.getByText('Add a rifle to build your card')).toBeVisible();
   await openTab(page, 'Settings');
-  await press(page, 'Back up and restore');
+  await pressControl(page, 'Back up and restore');
   await chooseBackupFile(page, backupText);
-  await press(page, /^Restore$/);
+  await pressControl(page, /^Restore$/);
   await expect(page.getByText('Backup restored.')).toBeVisible();
-  await press(page, /^Back$/);
+  await pressControl(page, /^Back$/);
   await openTab(page, 'Card');
 
   await expect.poll(() => readCardRows(page)).toEqual(expectedRows);
@@ -87,25 +87,25 @@ test('a handload zeroed at home gives a card for a mountain with no signal', asy
 }) => {
   await openApp(page, 'empty');
   await context.setOffline(true);
-  await press(page, 'Add a rifle');
-  await press(page, 'Choose a load');
-  await press(page, 'Enter my own');
+  await pressControl(page, 'Add a rifle');
+  await pressControl(page, 'Choose a load');
+  await pressControl(page, 'Enter my own');
   await fillFields(page, {
     'Cartridge or name': '6.5 PRC',
     'Bullet weight': '147',
     BC: '.35',
     'Muzzle velocity': '2,900',
   });
-  await press(page, 'G7', 'radio');
-  await press(page, 'Save load');
+  await pressControl(page, 'G7', 'radio');
+  await pressControl(page, 'Save load');
   await fillFields(page, { 'Zero range': '300' });
-  await press(page, 'More');
+  await pressControl(page, 'More');
   await fillFields(page, { Temperature: '75', Altitude: '600' });
-  await press(page, 'Save rifle');
-  await press(page, 'Standard atmosphere');
-  await press(page, 'Enter conditions myself');
+  await pressControl(page, 'Save rifle');
+  await pressControl(page, 'Standard atmosphere');
+  await pressControl(page, 'Enter conditions myself');
   await fillFields(page, { Temperature: '25', Altitude: '9,000' });
-  await press(page, 'Save conditions');
+  await pressControl(page, 'Save conditions');
   await openTab(page, 'Card');
 
   await expect(page.getByText('Manual: 9000 ft, 25 °F').first()).toBeVisible();
@@ -115,7 +115,7 @@ test('a handload zeroed at home gives a card for a mountain with no signal', asy
 test('typing in a number field replaces its value', async ({ page }) => {
   await openApp(page, 'hunter');
   await openTab(page, 'Rifles');
-  await press(page, 'Edit Tikka');
+  await pressControl(page, 'Edit Tikka');
 
   await page.getByText('Zero range').click();
   await page.keyboard.type('250', { delay: 50 });
@@ -127,10 +127,10 @@ test('the first error scrolls into view on Save', async ({ page }) => {
   await emulatePhone(page, PHONES[0]);
   await openApp(page, 'hunter');
   await openTab(page, 'Rifles');
-  await press(page, 'Edit Tikka');
+  await pressControl(page, 'Edit Tikka');
   await fillFields(page, { End: '1600', Name: 'Back at the top' });
 
-  await press(page, 'Save rifle');
+  await pressControl(page, 'Save rifle');
 
   await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
@@ -138,7 +138,7 @@ test('the first error scrolls into view on Save', async ({ page }) => {
 test('the focused field stays visible when a keyboard shrinks the form', async ({ page }) => {
   await openApp(page, 'hunter');
   await openTab(page, 'Rifles');
-  await press(page, 'Edit Tikka');
+  await pressControl(page, 'Edit Tikka');
   await findField(page, 'Click value').click();
 
   await page.setViewportSize({ width: 390, height: 400 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { emulatePhone, findCardRows, findControl, openApp, PHONES, press } from './app';
+import { emulatePhone, findCardRows, findControl, openApp, PHONES, pressControl } from './app';
 
 const MIN_FIGURE_SIZE_PX = 22;
 
@@ -78,7 +78,7 @@ for (const scenario of [
           .poll(() => containers.evaluateAll(listFigureFaults, MIN_FIGURE_SIZE_PX))
           .toEqual([]);
         if (await findControl(page, 'Farther').isDisabled()) break;
-        await press(page, 'Farther');
+        await pressControl(page, 'Farther');
       }
     });
   }
@@ -87,6 +87,6 @@ for (const scenario of [
 test('the whole keypad is on the smallest screen', async ({ page }) => {
   await emulatePhone(page, PHONES[0]);
   await openApp(page, 'hunter');
-  await press(page, 'Shot');
+  await pressControl(page, 'Shot');
   await expect(findControl(page, 'Delete last digit')).toBeInViewport({ ratio: 1 });
 });

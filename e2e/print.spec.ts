@@ -3,25 +3,25 @@ import { writeFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { fillFields, openApp, openTab, press, readCardRows } from './app';
+import { fillFields, openApp, openTab, pressControl, readCardRows } from './app';
 
 const PX_PER_INCH = 96;
 const MARKUP_NAME = '<b>"Bob" & Co</b>/1';
 
 async function renameRifle(page, name) {
   await openTab(page, 'Rifles');
-  await press(page, /^Edit (?!Elk|Lever)/);
+  await pressControl(page, /^Edit (?!Elk|Lever)/);
   await fillFields(page, { Name: name });
-  await press(page, 'Save rifle');
+  await pressControl(page, 'Save rifle');
   await openTab(page, 'Card');
 }
 
 /** Prints through the app, and renders the HTML that the preview's printer received to a PDF. */
 async function printCard(page, format, paper = 'Letter') {
-  await press(page, 'Print');
-  await press(page, format, 'radio');
-  await press(page, paper, 'radio');
-  await press(page, 'Print');
+  await pressControl(page, 'Print');
+  await pressControl(page, format, 'radio');
+  await pressControl(page, paper, 'radio');
+  await pressControl(page, 'Print');
   const html = await page.locator('#print-frame').getAttribute('srcdoc');
 
   const sheet = await page.context().newPage();

@@ -10,7 +10,7 @@ import {
   openApp,
   openTab,
   PHONES,
-  press,
+  pressControl,
   typeOnKeypad,
 } from './app';
 
@@ -18,17 +18,17 @@ import {
 const SETTLE_MS = 350;
 
 async function pageToEnd(page) {
-  while (await findControl(page, 'Farther').isEnabled()) await press(page, 'Farther');
+  while (await findControl(page, 'Farther').isEnabled()) await pressControl(page, 'Farther');
 }
 
 async function openRifleForm(page) {
   await openTab(page, 'Rifles');
-  await press(page, /^Edit (Tikka|Sako)/);
+  await pressControl(page, /^Edit (Tikka|Sako)/);
 }
 
 async function openSetting(page, name) {
   await openTab(page, 'Settings');
-  await press(page, name);
+  await pressControl(page, name);
 }
 
 const scrollToText = (page, text) =>
@@ -38,232 +38,232 @@ const scrollToText = (page, text) =>
     .last()
     .evaluate((element) => element.scrollIntoView({ block: 'end' }));
 
-async function captureCardPages(page, capture) {
-  await capture('card');
+async function captureCardPages(page, captureScreen) {
+  await captureScreen('card');
   await pageToEnd(page);
-  await capture('card-last-page');
+  await captureScreen('card-last-page');
 }
 
-async function captureLookupFailure(page, capture) {
+async function captureLookupFailure(page, captureScreen) {
   await openTab(page, 'Settings');
   await expect(page.getByRole('alert')).toBeVisible();
   await page.getByRole('alert').scrollIntoViewIfNeeded();
-  await capture('settings');
+  await captureScreen('settings');
 }
 
-async function captureBarometerFailure(page, capture) {
+async function captureBarometerFailure(page, captureScreen) {
   await openSetting(page, 'Enter conditions myself');
-  await press(page, 'Read this phone');
+  await pressControl(page, 'Read this phone');
   await page.getByRole('alert').evaluate((element) => element.scrollIntoView());
-  await capture('form');
+  await captureScreen('form');
 }
 
-async function captureCardAndChart(page, capture) {
-  await capture('card');
-  await press(page, /oint-blank range/);
-  await capture('point-blank');
+async function captureCardAndChart(page, captureScreen) {
+  await captureScreen('card');
+  await pressControl(page, /oint-blank range/);
+  await captureScreen('point-blank');
 }
 
-/** Each walk starts in a preview scenario and captures the states that it passes through. */
-const WALKS = [
+/** Each flow starts in a preview scenario and captures the states that it passes through. */
+const FLOWS = [
   [
     'empty',
-    async (page, capture) => {
-      await capture('card');
+    async (page, captureScreen) => {
+      await captureScreen('card');
       await openTab(page, 'Rifles');
-      await capture('rifles');
+      await captureScreen('rifles');
       await openSetting(page, 'Add the widget');
-      await capture('widget');
-      await press(page, 'Back');
-      await press(page, 'Back up and restore');
-      await capture('backup');
+      await captureScreen('widget');
+      await pressControl(page, 'Back');
+      await pressControl(page, 'Back up and restore');
+      await captureScreen('backup');
     },
   ],
   [
     'empty',
-    async (page, capture) => {
-      await press(page, 'Add a rifle');
-      await capture('form');
+    async (page, captureScreen) => {
+      await pressControl(page, 'Add a rifle');
+      await captureScreen('form');
       await fillFields(page, { 'Muzzle velocity': '6000', End: '1600' });
-      await press(page, 'Save rifle');
-      await capture('form-errors');
-      await press(page, 'Back');
-      await capture('form-discard');
-      await press(page, 'Keep editing');
-      await press(page, 'Choose a load');
-      await capture('cartridges');
+      await pressControl(page, 'Save rifle');
+      await captureScreen('form-errors');
+      await pressControl(page, 'Back');
+      await captureScreen('form-discard');
+      await pressControl(page, 'Keep editing');
+      await pressControl(page, 'Choose a load');
+      await captureScreen('cartridges');
       await fillFields(page, { 'Search loads': '30-06 core lokt 180' });
-      await capture('search');
+      await captureScreen('search');
       await fillFields(page, { 'Search loads': 'zzz' });
-      await capture('search-no-result');
+      await captureScreen('search-no-result');
       await fillFields(page, { 'Search loads': '308' });
-      await capture('search-cartridge');
-      await press(page, /^\.308 Winchester$/);
-      await capture('loads');
-      await press(page, 'Makers');
-      await capture('makers');
-      await press(page, 'Cancel');
-      await press(page, 'Enter my own');
+      await captureScreen('search-cartridge');
+      await pressControl(page, /^\.308 Winchester$/);
+      await captureScreen('loads');
+      await pressControl(page, 'Makers');
+      await captureScreen('makers');
+      await pressControl(page, 'Cancel');
+      await pressControl(page, 'Enter my own');
       await fillFields(page, { BC: '0.5' });
-      await press(page, 'G7', 'radio');
-      await capture('custom-load');
-      await press(page, 'No BC on the box');
-      await press(page, 'Work out BC');
-      await capture('custom-load-derive');
+      await pressControl(page, 'G7', 'radio');
+      await captureScreen('custom-load');
+      await pressControl(page, 'No BC on the box');
+      await pressControl(page, 'Work out BC');
+      await captureScreen('custom-load-derive');
     },
   ],
   [
     'hunter',
-    async (page, capture) => {
-      await capture('card');
-      await press(page, 'Tikka T3x');
-      await capture('rifle-picker');
-      await press(page, 'Cancel');
-      await press(page, 'Point-blank range');
-      await capture('point-blank');
-      await press(page, 'I have re-zeroed');
-      await capture('point-blank-confirm');
-      await press(page, 'Record zero');
+    async (page, captureScreen) => {
+      await captureScreen('card');
+      await pressControl(page, 'Tikka T3x');
+      await captureScreen('rifle-picker');
+      await pressControl(page, 'Cancel');
+      await pressControl(page, 'Point-blank range');
+      await captureScreen('point-blank');
+      await pressControl(page, 'I have re-zeroed');
+      await captureScreen('point-blank-confirm');
+      await pressControl(page, 'Record zero');
       await scrollToText(page, 'Max PBR peaks');
-      await capture('point-blank-recorded');
+      await captureScreen('point-blank-recorded');
     },
   ],
   [
     'hunter',
-    async (page, capture) => {
-      await press(page, 'Shot');
-      await capture('shot-empty');
+    async (page, captureScreen) => {
+      await pressControl(page, 'Shot');
+      await captureScreen('shot-empty');
       await typeOnKeypad(page, '220');
-      await capture('shot-dead-on');
-      await press(page, 'Clear');
+      await captureScreen('shot-dead-on');
+      await pressControl(page, 'Clear');
       await typeOnKeypad(page, '347');
-      await press(page, 'Angle', 'radio');
-      await press(page, 'Measure');
-      await capture('shot-inclinometer');
-      await press(page, 'Use angle');
-      await capture('shot-angle');
-      await press(page, 'Wind', 'radio');
+      await pressControl(page, 'Angle', 'radio');
+      await pressControl(page, 'Measure');
+      await captureScreen('shot-inclinometer');
+      await pressControl(page, 'Use angle');
+      await captureScreen('shot-angle');
+      await pressControl(page, 'Wind', 'radio');
       await typeOnKeypad(page, '8');
-      await capture('shot-wind');
-      await press(page, /^Clock/);
-      await capture('shot-clock');
-      await press(page, '10 o’clock', 'radio');
-      await press(page, 'Range', 'radio');
+      await captureScreen('shot-wind');
+      await pressControl(page, /^Clock/);
+      await captureScreen('shot-clock');
+      await pressControl(page, '10 o’clock', 'radio');
+      await pressControl(page, 'Range', 'radio');
       await typeOnKeypad(page, '1500');
-      await capture('shot-reference');
-      await press(page, '+25');
-      await capture('shot-over-limit');
+      await captureScreen('shot-reference');
+      await pressControl(page, '+25');
+      await captureScreen('shot-over-limit');
     },
   ],
   [
     'hunter',
-    async (page, capture) => {
+    async (page, captureScreen) => {
       await openTab(page, 'Rifles');
-      await capture('rifles');
-      await press(page, 'Delete Tikka');
-      await capture('rifles-delete');
-      await press(page, 'Cancel');
+      await captureScreen('rifles');
+      await pressControl(page, 'Delete Tikka');
+      await captureScreen('rifles-delete');
+      await pressControl(page, 'Cancel');
       await openRifleForm(page);
-      await capture('form');
-      await press(page, 'More');
+      await captureScreen('form');
+      await pressControl(page, 'More');
       await scrollToText(page, 'Holdover suits');
-      await capture('form-ranges');
-      await press(page, 'Use current');
+      await captureScreen('form-ranges');
+      await pressControl(page, 'Use current');
       await scrollToText(page, 'Twist, one turn');
-      await capture('form-more');
-      await press(page, 'Measure');
-      await capture('ruler');
+      await captureScreen('form-more');
+      await pressControl(page, 'Measure');
+      await captureScreen('ruler');
       await dragLine(page, 'Bolt centre', -300);
-      await press(page, /^Use$/);
-      await capture('ruler-refused');
-      await press(page, 'Back');
-      await press(page, 'Hornady');
-      await capture('cartridges');
-      await press(page, 'My loads');
-      await capture('my-loads');
-      await press(page, 'Delete .308');
-      await capture('my-loads-in-use');
-      await press(page, 'OK');
-      await press(page, 'Practice load');
-      await capture('form-load-changed');
+      await pressControl(page, /^Use$/);
+      await captureScreen('ruler-refused');
+      await pressControl(page, 'Back');
+      await pressControl(page, 'Hornady');
+      await captureScreen('cartridges');
+      await pressControl(page, 'My loads');
+      await captureScreen('my-loads');
+      await pressControl(page, 'Delete .308');
+      await captureScreen('my-loads-in-use');
+      await pressControl(page, 'OK');
+      await pressControl(page, 'Practice load');
+      await captureScreen('form-load-changed');
     },
   ],
   [
     'hunter',
-    async (page, capture) => {
-      await press(page, 'Print');
-      await capture('print');
-      await press(page, 'Back');
+    async (page, captureScreen) => {
+      await pressControl(page, 'Print');
+      await captureScreen('print');
+      await pressControl(page, 'Back');
       await openTab(page, 'Rifles');
-      await press(page, 'True the velocity');
-      await capture('truing');
+      await pressControl(page, 'True the velocity');
+      await captureScreen('truing');
       await fillFields(page, { Range: '300', 'Dialled up': '11' });
-      await press(page, 'I shot in', 'checkbox');
-      await press(page, 'Find the velocity');
-      await capture('truing-refused');
+      await pressControl(page, 'I shot in', 'checkbox');
+      await pressControl(page, 'Find the velocity');
+      await captureScreen('truing-refused');
       await fillFields(page, { Range: '600', 'Dialled up': '49' });
-      await press(page, 'Find the velocity');
-      await capture('truing-result');
+      await pressControl(page, 'Find the velocity');
+      await captureScreen('truing-result');
     },
   ],
   [
     'hunter',
-    async (page, capture) => {
+    async (page, captureScreen) => {
       await openTab(page, 'Settings');
-      await capture('settings');
+      await captureScreen('settings');
       for (const [name, fileName] of [
         ['Enter conditions', 'manual'],
         ['Add the widget', 'widget'],
         ['About the physics', 'about'],
       ]) {
-        await press(page, name);
-        await capture(fileName);
-        await press(page, /^Back$/);
+        await pressControl(page, name);
+        await captureScreen(fileName);
+        await pressControl(page, /^Back$/);
       }
-      await press(page, 'Back up and restore');
+      await pressControl(page, 'Back up and restore');
       const backupText = await downloadBackup(page);
       await chooseBackupFile(page, backupText.replace('"zeroRangeYd": 200', '"zeroRangeYd": 900'));
-      await capture('backup-refused');
+      await captureScreen('backup-refused');
       await chooseBackupFile(
         page,
         backupText
           .replace('"zeroRangeYd": 200', '"zeroRangeYd": 100')
           .replace('rifle-3', 'rifle-4'),
       );
-      await capture('backup-conflict');
+      await captureScreen('backup-conflict');
     },
   ],
   [
     'metric',
-    async (page, capture) => {
-      await captureCardPages(page, capture);
-      await press(page, /^1371 metres/);
-      await capture('shot');
-      await press(page, 'Back');
-      await press(page, 'Point-blank range');
-      await capture('point-blank');
-      await press(page, 'Back');
+    async (page, captureScreen) => {
+      await captureCardPages(page, captureScreen);
+      await pressControl(page, /^1371 metres/);
+      await captureScreen('shot');
+      await pressControl(page, 'Back');
+      await pressControl(page, 'Point-blank range');
+      await captureScreen('point-blank');
+      await pressControl(page, 'Back');
       await openRifleForm(page);
-      await capture('form');
-      await press(page, 'Measure');
-      await capture('ruler');
-      await press(page, 'Back');
-      await press(page, 'Norma');
-      await press(page, /^\.308 Winchester$/);
-      await capture('loads');
+      await captureScreen('form');
+      await pressControl(page, 'Measure');
+      await captureScreen('ruler');
+      await pressControl(page, 'Back');
+      await pressControl(page, 'Norma');
+      await pressControl(page, /^\.308 Winchester$/);
+      await captureScreen('loads');
     },
   ],
   [
     'holdover',
-    async (page, capture) => {
-      await capture('card');
-      await press(page, /^200 yards/);
-      await capture('shot');
-      await press(page, 'Back');
+    async (page, captureScreen) => {
+      await captureScreen('card');
+      await pressControl(page, /^200 yards/);
+      await captureScreen('shot');
+      await pressControl(page, 'Back');
       await pageToEnd(page);
-      await capture('card-last-page');
+      await captureScreen('card-last-page');
       await openSetting(page, 'Add the widget');
-      await capture('widget');
+      await captureScreen('widget');
     },
   ],
   ...['long-range', 'turret', 'rimfire', 'out-of-reach'].map((scenario) => [
@@ -273,32 +273,32 @@ const WALKS = [
   ...['above-zone', 'no-point-blank'].map((scenario) => [scenario, captureCardAndChart]),
   ...['unreachable-zero', 'database-newer'].map((scenario) => [
     scenario,
-    (_page, capture) => capture('screen'),
+    (_page, captureScreen) => captureScreen('screen'),
   ]),
   ...['manual', 'weather-fresh', 'weather-cached', 'weather-offline', 'weather-offline-manual'].map(
     (scenario) => [
       scenario,
-      async (page, capture) => {
-        await capture('card');
+      async (page, captureScreen) => {
+        await captureScreen('card');
         await openTab(page, 'Settings');
-        await capture('settings');
+        await captureScreen('settings');
       },
     ],
   ),
   [
     'weather-expired',
-    async (page, capture) => {
-      await capture('card');
-      await press(page, 'Keep the last values');
-      await capture('keep');
+    async (page, captureScreen) => {
+      await captureScreen('card');
+      await pressControl(page, 'Keep the last values');
+      await captureScreen('keep');
     },
   ],
   [
     'weather-timeout',
-    async (page, capture) => {
+    async (page, captureScreen) => {
       await openTab(page, 'Settings');
-      await capture('looking-up');
-      await captureLookupFailure(page, capture);
+      await captureScreen('looking-up');
+      await captureLookupFailure(page, captureScreen);
     },
   ],
   ...[
@@ -317,73 +317,73 @@ const WALKS = [
   ]),
   [
     'uncalibrated',
-    async (page, capture) => {
+    async (page, captureScreen) => {
       await openRifleForm(page);
-      await press(page, 'Measure');
-      await capture('calibrate');
+      await pressControl(page, 'Measure');
+      await captureScreen('calibrate');
       await dragLine(page, 'Bottom of card', -250);
-      await press(page, /^Save$/);
-      await capture('calibrate-refused');
+      await pressControl(page, /^Save$/);
+      await captureScreen('calibrate-refused');
     },
   ],
   [
     'screen-changed',
-    async (page, capture) => {
+    async (page, captureScreen) => {
       await openSetting(page, 'Calibrate the ruler');
-      await capture('calibrate');
+      await captureScreen('calibrate');
     },
   ],
   [
     'android',
-    async (page, capture) => {
+    async (page, captureScreen) => {
       await openSetting(page, 'Add the widget');
-      await capture('widget');
+      await captureScreen('widget');
     },
   ],
   [
     'write-failure',
-    async (page, capture) => {
+    async (page, captureScreen) => {
       await openTab(page, 'Rifles');
-      await press(page, 'Set active: Elk', 'radio');
-      await capture('rifles');
+      await pressControl(page, 'Set active: Elk', 'radio');
+      await captureScreen('rifles');
       await expect(page.getByText('Could not save')).toBeHidden();
       await openRifleForm(page);
-      await press(page, 'Save rifle');
-      await capture('form');
+      await pressControl(page, 'Save rifle');
+      await captureScreen('form');
     },
   ],
   [
     'database-unreadable',
-    async (page, capture) => {
-      await capture('screen');
-      await press(page, 'Start afresh');
-      await capture('confirm');
+    async (page, captureScreen) => {
+      await captureScreen('screen');
+      await pressControl(page, 'Start afresh');
+      await captureScreen('confirm');
     },
   ],
   [
     'print-failure',
-    async (page, capture) => {
-      await press(page, 'Print');
-      await press(page, 'Print');
-      await capture('print');
+    async (page, captureScreen) => {
+      await pressControl(page, 'Print');
+      await pressControl(page, 'Print');
+      await captureScreen('print');
     },
   ],
   [
     'render-failure',
-    async (page, capture) => {
+    async (page, captureScreen) => {
       await openTab(page, 'Settings');
-      await capture('screen');
+      await captureScreen('screen');
     },
   ],
 ];
 
 for (const phone of PHONES) {
   const sizeName = `${phone.width}x${phone.height}`;
-  for (const [index, [scenario, walk]] of WALKS.entries()) {
-    test(`captures walk ${index + 1} (${scenario}) at ${sizeName}`, async ({ page }) => {
+  for (const [index, [scenario, runFlow]] of FLOWS.entries()) {
+    test(`captures flow ${index + 1} (${scenario}) at ${sizeName}`, async ({ page }) => {
       await emulatePhone(page, phone);
       await openApp(page, scenario);
-      await walk(page, async (name) => {
+      await runFlow(page, async (name) => {
         await page.waitForTimeout(SETTLE_MS);
         await page.screenshot({ path: `screenshots/${sizeName}/${scenario}--${name}.png` });
       });

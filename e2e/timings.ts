@@ -9,7 +9,7 @@ import {
   findField,
   openApp,
   openTab,
-  press,
+  pressControl,
 } from './app';
 
 /** Brings a desktop core closer to a mid-range phone's. */
@@ -44,9 +44,9 @@ async function measureInput(page, action) {
   return page.evaluate(() => window.timing.paintMs - window.timing.inputMs);
 }
 
-async function reportMedian(label, measure) {
+async function reportMedian(label, measureDuration) {
   const durationsMs = [];
-  for (let index = 0; index < REPEAT_COUNT; index++) durationsMs.push(await measure(index));
+  for (let index = 0; index < REPEAT_COUNT; index++) durationsMs.push(await measureDuration(index));
   const medianMs = durationsMs.sort((first, second) => first - second)[REPEAT_COUNT >> 1];
   console.log(`  ${label.padEnd(24)}${medianMs.toFixed(0).padStart(6)} ms`);
 }
@@ -69,7 +69,7 @@ for (const [scenario, rifleNames] of [
     };
     const measureOpening = (name) => async () => {
       const durationMs = await measureTap(name);
-      await press(page, /^Back$/);
+      await pressControl(page, /^Back$/);
       return durationMs;
     };
 
@@ -81,27 +81,27 @@ for (const [scenario, rifleNames] of [
     });
     await reportMedian('Page the card', (index) => measureTap(index % 2 ? 'Nearer' : 'Farther'));
     await reportMedian('Switch rifle', async (index) => {
-      await press(page, /Switch rifle$/);
+      await pressControl(page, /Switch rifle$/);
       await page.waitForTimeout(SETTLE_MS);
       return measureTap(new RegExp(`^${rifleNames[index % 2]},`), 'radio');
     });
     await reportMedian('Open point-blank range', measureOpening('Point-blank range'));
     await reportMedian('Open Shot', measureOpening('Shot'));
-    await press(page, 'Shot');
+    await pressControl(page, 'Shot');
     await reportMedian('Shot key', (index) => measureTap(new RegExp(`^${(index % 3) + 1}$`)));
-    await press(page, /^Back$/);
+    await pressControl(page, /^Back$/);
 
     await openTab(page, 'Rifles');
     const editName = new RegExp(`^Edit ${rifleNames[1]}\\.`);
     await reportMedian('Open the rifle form', measureOpening(editName));
     await reportMedian('Save a rifle', async (index) => {
-      await press(page, editName);
+      await pressControl(page, editName);
       await fillFields(page, { 'Zero range': String(150 + index) });
       return measureTap('Save rifle');
     });
-    await press(page, editName);
+    await pressControl(page, editName);
     await reportMedian('Open the load picker', measureOpening(/^(Hornady|Handload).* gr/));
-    await press(page, /^(Hornady|Handload).* gr/);
+    await pressControl(page, /^(Hornady|Handload).* gr/);
     await findField(page, 'Search loads').click();
     await reportMedian('Search keystroke', (index) =>
       measureInput(page, () => page.keyboard.press('308ho'[index])),
@@ -109,12 +109,12 @@ for (const [scenario, rifleNames] of [
 
     await openApp(page, scenario);
     await openTab(page, 'Settings');
-    await press(page, 'Back up and restore');
+    await pressControl(page, 'Back up and restore');
     const backupText = await downloadBackup(page);
     await reportMedian('Restore', async () => {
       await openApp(page, 'empty');
       await openTab(page, 'Settings');
-      await press(page, 'Back up and restore');
+      await pressControl(page, 'Back up and restore');
       await chooseBackupFile(page, backupText);
       await page.waitForTimeout(SETTLE_MS);
       return measureTap(/^Restore$/);

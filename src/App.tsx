@@ -15,7 +15,7 @@ import { paperTheme } from './ui/theme';
 import { colors } from './ui/tokens';
 
 export function App({ services }: { services: Services }): ReactElement {
-  const { state, retryStartup, startAfresh } = useStoreStartup(services);
+  const { state, retryStartup, resetDatabase } = useStoreStartup(services);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   // Without its fonts the app is still usable in the system's.
   const isReady = state.status !== 'opening' && (areFontsLoaded || fontError !== null);
@@ -37,7 +37,7 @@ export function App({ services }: { services: Services }): ReactElement {
                 <StartupFailureScreen
                   failure={state.failure}
                   onRetry={retryStartup}
-                  onStartAfresh={startAfresh}
+                  onResetDatabase={resetDatabase}
                 />
               )}
             </SnackbarProvider>

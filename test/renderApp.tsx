@@ -47,12 +47,12 @@ export async function readStoredRifle(services) {
 }
 
 /** Presses the topmost control with this role and name; a dialog's comes after its screen's. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   await fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
   await runAndSettle();
 }
 
-export const choose = (name) => press(name, 'radio');
+export const chooseOption = (name) => pressControl(name, 'radio');
 
 export async function openTab(name) {
   await fireEvent.press(screen.getAllByText(name).at(-1));
@@ -68,26 +68,26 @@ export async function fillFields(textsByLabel) {
 
 export async function openRifleForm(name = 'Tikka T3x') {
   await openTab('Rifles');
-  await press(new RegExp(`^Edit ${name}`));
+  await pressControl(new RegExp(`^Edit ${name}`));
 }
 
 /** Edits the rifle through its form with `edit`, saves, and returns to the card. */
 export async function editRifle(edit) {
   await openRifleForm();
   await edit();
-  await press('Save rifle');
+  await pressControl('Save rifle');
   await openTab('Card');
 }
 
 export async function pickFactoryLoad(query, loadName) {
-  await press(/^Choose a load|\d+ gr/);
+  await pressControl(/^Choose a load|\d+ gr/);
   await fillFields({ 'Search loads': query });
-  await press(loadName);
+  await pressControl(loadName);
 }
 
 export async function openSetting(name) {
   await openTab('Settings');
-  await press(name);
+  await pressControl(name);
 }
 
 export function getCardRow(range) {

@@ -6,7 +6,7 @@ export {
 } from './atmosphere';
 export { HPA_PER_INHG, RADIANS_PER_DEGREE } from './constants';
 export { computePathIn, findBallisticCoefficient, findMuzzleVelocity } from './inverse';
-export { findOptimalZero, findPointBlankRange, type PointBlankRange } from './pointBlank';
+export { findOptimalZero, findPointBlankRange } from './pointBlank';
 export {
   findRangeAtVelocity,
   getTrajectoryPoint,
@@ -14,4 +14,4 @@ export {
   type Trajectory,
   type TrajectoryPoint,
 } from './trajectory';
-export type { Atmosphere, DragModel, Projectile, TrajectoryInput } from './types';
+export type { Atmosphere, DragModel, TrajectoryInput } from './types';

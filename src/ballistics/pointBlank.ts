@@ -32,7 +32,7 @@ interface PathCrossings {
   findDescent: (pathIn: number) => number;
 }
 
-/** Flies a level shot until it descends below `minPathIn`. */
+/** Integrates a level shot until it descends below `minPathIn`. */
 function solvePathCrossings(
   input: TrajectoryInput,
   boreAngleRad: number,

@@ -19,7 +19,7 @@ export interface TrajectoryPoint extends Sample {
   windIn: number;
 }
 
-/** Zeroes the rifle and flies the shot to `maxRangeYd`. Returns null if the zero is unreachable. */
+/** Zeroes the rifle and integrates the shot to `maxRangeYd`. Returns null if the zero is unreachable. */
 export function solveTrajectory(input: TrajectoryInput, maxRangeYd: number): Trajectory | null {
   const { lookAngleDeg = 0, windMph = 0 } = input;
   const boreAngleRad = findBoreAngle(input);

@@ -11,7 +11,7 @@ import type { Clock } from '../services';
 /** Resolves, and never rejects, once the change is stored and visible, or has failed. */
 export type CommandResult = Promise<Result<UserData>>;
 
-export type Commit = (update: (data: UserData) => Result<UserData>) => CommandResult;
+export type CommitUpdate = (update: (data: UserData) => Result<UserData>) => CommandResult;
 
 export interface Commands {
   /** The form supplies `id`, so that a repeated save cannot add a second record. */
@@ -33,22 +33,23 @@ function keepObservationAsManual(data: UserData): Result<UserData> {
   return updates.updateSettings(data, { manualConditions, observation: null });
 }
 
-export function createCommands(commit: Commit, clock: Clock): Commands {
+export function createCommands(commitUpdate: CommitUpdate, clock: Clock): Commands {
   const createStamp = (id: string): updates.RecordStamp => ({
     id,
     timestamp: new Date(clock.now()).toISOString(),
   });
   return {
-    saveRifle: (id, values) => commit((data) => updates.saveRifle(data, createStamp(id), values)),
+    saveRifle: (id, values) =>
+      commitUpdate((data) => updates.saveRifle(data, createStamp(id), values)),
     updateRifle: (id, changes) =>
-      commit((data) => updates.updateRifle(data, createStamp(id), changes)),
-    setActiveRifle: (id) => commit((data) => updates.setActiveRifle(data, id)),
-    deleteRifle: (id) => commit((data) => updates.deleteRifle(data, id)),
+      commitUpdate((data) => updates.updateRifle(data, createStamp(id), changes)),
+    setActiveRifle: (id) => commitUpdate((data) => updates.setActiveRifle(data, id)),
+    deleteRifle: (id) => commitUpdate((data) => updates.deleteRifle(data, id)),
     saveCustomLoad: (id, values) =>
-      commit((data) => updates.saveCustomLoad(data, createStamp(id), values)),
-    deleteCustomLoad: (id) => commit((data) => updates.deleteCustomLoad(data, id)),
-    updateSettings: (changes) => commit((data) => updates.updateSettings(data, changes)),
-    keepObservationAsManual: () => commit(keepObservationAsManual),
-    restoreBackup: (backup, choice) => commit((data) => applyRestore(data, backup, choice)),
+      commitUpdate((data) => updates.saveCustomLoad(data, createStamp(id), values)),
+    deleteCustomLoad: (id) => commitUpdate((data) => updates.deleteCustomLoad(data, id)),
+    updateSettings: (changes) => commitUpdate((data) => updates.updateSettings(data, changes)),
+    keepObservationAsManual: () => commitUpdate(keepObservationAsManual),
+    restoreBackup: (backup, choice) => commitUpdate((data) => applyRestore(data, backup, choice)),
   };
 }

@@ -6,7 +6,7 @@ import { SHOT_INPUT_LIFETIME_MS, type Wind } from '../domain/shot/shot';
 import type { Services } from '../services';
 import { loadUserData, saveUserData } from '../storage/userDataStorage';
 import { readBarometer, type BarometerResult } from '../weather/readBarometer';
-import { createCommands, type Commands, type Commit } from './commands';
+import { createCommands, type Commands, type CommitUpdate } from './commands';
 import { createTaskQueue } from './createTaskQueue';
 import { createExpiringValue, type ExpiringValue } from './expiringValue';
 import { deriveSnapshot, IDLE_LOOKUP, type Snapshot } from './snapshot';
@@ -51,7 +51,7 @@ export async function openStore(services: Services): Promise<AppStore> {
   // A transaction is not exclusive, so commits run one at a time. The snapshot changes only after
   // the write succeeds.
   const enqueueTask = createTaskQueue();
-  const commit: Commit = (update) =>
+  const commitUpdate: CommitUpdate = (update) =>
     enqueueTask(async () => {
       const { data } = snapshots.getState();
       const result = update(data);
@@ -66,7 +66,7 @@ export async function openStore(services: Services): Promise<AppStore> {
       return result;
     });
 
-  const commands = createCommands(commit, clock);
+  const commands = createCommands(commitUpdate, clock);
   const lookAngleDeg = createExpiringValue(0, SHOT_INPUT_LIFETIME_MS, clock);
   const wind = createExpiringValue(CALM_WIND, SHOT_INPUT_LIFETIME_MS, clock);
   const publishWidget = startWidgetPublisher(snapshots, services);

@@ -15,7 +15,7 @@ interface StoreStartup {
   state: StartupState;
   retryStartup: () => void;
   /** Archives the database file and opens an empty one. */
-  startAfresh: () => void;
+  resetDatabase: () => void;
 }
 
 export function useStoreStartup(services: Services): StoreStartup {
@@ -46,5 +46,9 @@ export function useStoreStartup(services: Services): StoreStartup {
     setAttempt({ shouldArchive });
   }
 
-  return { state, retryStartup: () => startAttempt(false), startAfresh: () => startAttempt(true) };
+  return {
+    state,
+    retryStartup: () => startAttempt(false),
+    resetDatabase: () => startAttempt(true),
+  };
 }

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     borderRadius: 40,
     backgroundColor: colors.surfaceRaised,
   },
-  title: { textAlign: 'center', marginTop: spacing.md },
+  title: { maxWidth: 300, textAlign: 'center', marginTop: spacing.md },
 });

@@ -4,13 +4,13 @@ import { colors } from './tokens';
 
 const TEXT_COLORS = ['textPrimary', 'textSecondary', 'textMuted', 'error'];
 const PAIRS = [
-  ...['background', 'surface', 'surfaceRaised'].flatMap((ground) =>
-    TEXT_COLORS.map((text) => [text, ground]),
+  ...['background', 'surface', 'surfaceRaised'].flatMap((background) =>
+    TEXT_COLORS.map((text) => [text, background]),
   ),
   ['textPrimary', 'surfaceSelected'],
   ['textSecondary', 'surfaceSelected'],
 ];
 
-test.each(PAIRS)('%s on %s has a contrast of at least 4.5', (text, ground) => {
-  expect(computeContrast(colors[text], colors[ground])).toBeGreaterThanOrEqual(4.5);
+test.each(PAIRS)('%s on %s has a contrast of at least 4.5', (text, background) => {
+  expect(computeContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(4.5);
 });

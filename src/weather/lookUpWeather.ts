@@ -3,7 +3,7 @@ import type { Coordinates, Services } from '../services';
 import { parseWeatherResponse } from './parseWeatherResponse';
 import { runWithTimeout, TimeoutError } from './runWithTimeout';
 
-export const POSITION_TIMEOUT_MS = 15_000;
+const POSITION_TIMEOUT_MS = 15_000;
 export const REQUEST_TIMEOUT_MS = 8000;
 
 /** Two decimals are about 1 km. */

@@ -60,7 +60,7 @@ test('a dropped connection fails as noNetwork', async () => {
 test('a stalled body times out and closes the connection', async () => {
   const { clock, response, pendingResult } = await startLookup();
   response.write('{');
-  clock.advance(REQUEST_TIMEOUT_MS);
+  clock.advanceTime(REQUEST_TIMEOUT_MS);
   await once(response, 'close');
   expect(await pendingResult).toEqual({ failure: 'timeout' });
 });

@@ -14,14 +14,23 @@ import identity from './identity.json';
 
 // Dp.
 const PADDING = 10;
-const COLUMN_GAP = 14;
+const COLUMN_GAP = 18;
 const CAPTION_SIZE = 12;
 /** From this height, the rows stand in one column above the load and the atmosphere. */
 const TALL_HEIGHT = 230;
 const LINE_HEIGHT_RATIO = 1.25;
-const CHARACTER_WIDTH_EM = 0.56;
+const CELL_GAP_EM = 0.35;
+/** A heading's size, relative to the figures', up to `CAPTION_SIZE`. */
+const HEADING_SIZE_RATIO = 0.8;
 
 const CELL_KEYS = ['range', 'path', 'correction'] as const;
+
+/** An upper bound. The arrows come from a system font, in which they are a full em wide. */
+function estimateWidthEm(text: string): number {
+  const getGlyphWidthEm = (glyph: string): number =>
+    '▲▼'.includes(glyph) ? 1 : '. il'.includes(glyph) ? 0.28 : 0.53;
+  return [...text].reduce((sum, glyph) => sum + getGlyphWidthEm(glyph), 0);
+}
 
 interface LineProps {
   text: string;
@@ -53,14 +62,19 @@ interface TableProps {
 /** `TextWidget` has no tabular numerals, so each cell is right-aligned in a width that fits its longest text. */
 function Table({ card, columns, width, height }: TableProps): ReactElement {
   const columnWidth = (width - COLUMN_GAP * (columns.length - 1)) / columns.length;
-  const characterCounts = CELL_KEYS.map((key) =>
-    Math.max(4, ...card.rows.map((row) => row[key].length)),
+  const cellWidthsEm = CELL_KEYS.map(
+    (key) =>
+      CELL_GAP_EM +
+      Math.max(
+        estimateWidthEm(card.headings[key]) * HEADING_SIZE_RATIO,
+        ...columns.flat().map((row) => estimateWidthEm(row[key])),
+      ),
   );
-  const totalCount = characterCounts.reduce((sum, count) => sum + count);
+  const rowWidthEm = cellWidthsEm.reduce((sum, widthEm) => sum + widthEm);
   const rowCount = Math.max(3, ...columns.map((rows) => rows.length));
   const rowHeight = (height - CAPTION_SIZE * LINE_HEIGHT_RATIO) / rowCount;
   const figureSize = Math.floor(
-    Math.min(34, rowHeight / LINE_HEIGHT_RATIO, columnWidth / (totalCount * CHARACTER_WIDTH_EM)),
+    Math.min(34, rowHeight / LINE_HEIGHT_RATIO, columnWidth / rowWidthEm),
   );
 
   const renderRow = (row: WidgetRow, isHeading: boolean): ReactElement => (
@@ -76,10 +90,10 @@ function Table({ card, columns, width, height }: TableProps): ReactElement {
         <Line
           key={key}
           text={row[key]}
-          size={isHeading ? Math.min(CAPTION_SIZE, figureSize) : figureSize}
+          size={isHeading ? Math.min(CAPTION_SIZE, figureSize * HEADING_SIZE_RATIO) : figureSize}
           isStrong={!isHeading && key !== 'path'}
           style={{
-            width: Math.floor((columnWidth * characterCounts[index]!) / totalCount),
+            width: Math.floor((columnWidth * cellWidthsEm[index]!) / rowWidthEm),
             textAlign: key === 'range' ? 'left' : 'right',
           }}
         />

@@ -67,14 +67,14 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     figure: 16,
     rangeWidth: 40,
     gap: 2,
-    columnGap: 14,
+    columnGap: 20,
   };
   const largeSizes = {
     name: 17,
     pointBlank: 30,
     caption: 12,
     figure: 25,
-    rangeWidth: 80,
+    rangeWidth: 72,
     gap: 3,
     columnGap: 0,
   };
@@ -101,8 +101,10 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     ): ReturnType<typeof font>[] =>
       getTextModifiers(size, isStrong && !isHeading).concat([minimumScaleFactor(0.5), cellFrame]);
     const trailingFrame = frame({ maxWidth: maxWidth, alignment: 'trailing' });
+    // The large widget leaves its extra width to a hold's word.
+    const pathFrame = isLarge ? frame({ width: 84, alignment: 'trailing' }) : trailingFrame;
     return (
-      <HStack key={row.range} spacing={2}>
+      <HStack key={row.range} spacing={isLockScreen ? 2 : 4}>
         <Text
           modifiers={getCellModifiers(
             true,
@@ -111,9 +113,9 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
         >
           {row.range}
         </Text>
-        <Text modifiers={getCellModifiers(false, trailingFrame)}>{row.path}</Text>
+        <Text modifiers={getCellModifiers(false, pathFrame)}>{row.path}</Text>
         <Text modifiers={getCellModifiers(true, trailingFrame)}>
-          {isLockScreen ? row.shortCorrection : row.correction}
+          {isLarge ? row.correction : row.shortCorrection}
         </Text>
       </HStack>
     );
@@ -137,8 +139,7 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
   }
 
   const columns = isLarge ? [card.rows] : [card.rows.slice(0, 3), card.rows.slice(3)];
-  const largeFooterLines = [card.loadText, card.conditionsText];
-  const footerLines = isLarge ? largeFooterLines : [];
+  const footerLines = isLarge ? [card.loadText, card.conditionsText] : [];
   return (
     <VStack alignment="leading" spacing={sizes.gap} modifiers={rootModifiers}>
       <HStack alignment="firstTextBaseline" spacing={3}>

@@ -4,11 +4,11 @@ import { MS_PER_MINUTE } from '../../src/domain/time';
 import { METRIC, WEAKEST_LOAD } from '../createCard';
 import { createHandloadSeed, createRifle } from '../fakes/records';
 import {
-  choose,
+  chooseOption,
   getCardRow,
   listRowRanges,
   openTab,
-  press,
+  pressControl,
   renderApp,
   runAndSettle,
 } from '../renderApp';
@@ -26,7 +26,7 @@ test('paging forward and back visits every row', async () => {
   const firstPage = listRowRanges();
   const visitedRanges = new Set(firstPage);
   for (const name of ['Farther', 'Farther', 'Nearer', 'Nearer']) {
-    await press(name);
+    await pressControl(name);
     listRowRanges().forEach((range) => visitedRanges.add(range));
   }
   expect(visitedRanges.size).toBe(19);
@@ -48,8 +48,8 @@ test('the picker switches the card to another rifle', async () => {
       createRifle({ id: 'rifle-2', name: 'Varmint', isActive: false, rangeEnd: 200 }),
     ],
   });
-  await press(/Switch rifle/);
-  await choose(/^Varmint/);
+  await pressControl(/Switch rifle/);
+  await chooseOption(/^Varmint/);
   expect(listRowRanges()).toEqual([100, 150, 200]);
 });
 
@@ -112,19 +112,19 @@ test('a metric card uses metric units throughout', async () => {
 
 test('the footer opens the conditions', async () => {
   await renderApp({ rifles: [createRifle()] });
-  await press(/^Standard atmosphere/);
+  await pressControl(/^Standard atmosphere/);
   expect(screen.getByRole('switch', { name: /Local conditions/ })).toBeOnTheScreen();
 });
 
 describe('the screen', () => {
   test('may sleep three minutes after the last touch', async () => {
     const { clock, keepAwake } = await renderApp({ rifles: [createRifle()] });
-    await runAndSettle(() => clock.advance(2 * MS_PER_MINUTE));
+    await runAndSettle(() => clock.advanceTime(2 * MS_PER_MINUTE));
     await fireEvent(screen.getByText('POINT-BLANK RANGE'), 'touchStart');
 
-    await runAndSettle(() => clock.advance(2 * MS_PER_MINUTE));
+    await runAndSettle(() => clock.advanceTime(2 * MS_PER_MINUTE));
     expect(keepAwake.activeTags.size).toBe(1);
-    await runAndSettle(() => clock.advance(MS_PER_MINUTE));
+    await runAndSettle(() => clock.advanceTime(MS_PER_MINUTE));
     expect(keepAwake.activeTags.size).toBe(0);
   });
 
@@ -136,7 +136,7 @@ describe('the screen', () => {
 
   test('stays awake on the Shot screen', async () => {
     const { keepAwake } = await renderApp({ rifles: [createRifle()] });
-    await press('Shot');
+    await pressControl('Shot');
     expect(keepAwake.activeTags.size).toBe(1);
   });
 });

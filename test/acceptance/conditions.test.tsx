@@ -7,12 +7,12 @@ import { START_TIME_MS } from '../fakes/clock';
 import { createManualConditions, createObservation, createRifle } from '../fakes/records';
 import { createPendingPromise, WEATHER_BODY } from '../fakes/weather';
 import {
-  choose,
+  chooseOption,
   fillFields,
   listRowSentences,
   openSetting,
   openTab,
-  press,
+  pressControl,
   readStoredData,
   renderApp,
   restartApp,
@@ -20,11 +20,11 @@ import {
 } from '../renderApp';
 
 const createSeed = (settings = {}) => ({ rifles: [createRifle()], settings });
-const goOffline = ({ weather }) => (weather.response = 'offline');
+const disableNetwork = ({ weather }) => (weather.response = 'offline');
 
 async function toggleLookup() {
   await openTab('Settings');
-  await press(/^Local conditions/, 'switch');
+  await pressControl(/^Local conditions/, 'switch');
 }
 
 describe('the lookup', () => {
@@ -48,7 +48,7 @@ describe('the lookup', () => {
       system.openAppSettings = openAppSettings;
     });
     await toggleLookup();
-    await press('Open phone settings');
+    await pressControl('Open phone settings');
 
     expect(screen.getByRole('switch')).not.toBeChecked();
     expect(screen.getByRole('alert')).toHaveTextContent(/may not use your location/);
@@ -73,7 +73,7 @@ describe('the lookup', () => {
       ({ location }) => void (location.position = createPendingPromise()),
       /could not find your position/,
     ],
-    ['no network', goOffline, /no connection/],
+    ['no network', disableNetwork, /no connection/],
     [
       'a timeout',
       ({ weather }) => void (weather.response = createPendingPromise()),
@@ -92,14 +92,14 @@ describe('the lookup', () => {
   ])('explains %s and stays on', async (_cause, configure, expectedMessage) => {
     const { clock } = await renderApp(createSeed(), configure);
     await toggleLookup();
-    await runAndSettle(() => clock.advance(15_000));
+    await runAndSettle(() => clock.advanceTime(15_000));
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     expect(screen.getByRole('switch')).toBeChecked();
   });
 
   test('recovers on a refresh', async () => {
-    const { weather } = await renderApp(createSeed({ isLookupEnabled: true }), goOffline);
+    const { weather } = await renderApp(createSeed({ isLookupEnabled: true }), disableNetwork);
     weather.response = { status: 200, body: JSON.stringify(WEATHER_BODY) };
     await openSetting('Refresh');
     expect(screen.queryByRole('alert')).toBeNull();
@@ -108,8 +108,8 @@ describe('the lookup', () => {
 
   test('keeps its values across an offline restart', async () => {
     const services = await renderApp(createSeed({ isLookupEnabled: true }));
-    goOffline(services);
-    services.clock.jump(5 * MS_PER_HOUR);
+    disableNetwork(services);
+    services.clock.shiftTime(5 * MS_PER_HOUR);
     await restartApp(services);
     expect(screen.getByText('Local conditions, fetched 06:42')).toBeOnTheScreen();
     expect(screen.queryByText(/Conditions unavailable/)).toBeNull();
@@ -118,14 +118,14 @@ describe('the lookup', () => {
   test('offers to keep expired values as manual ones', async () => {
     const { clock } = await renderApp(
       createSeed({ isLookupEnabled: true, observation: createObservation(START_TIME_MS) }),
-      goOffline,
+      disableNetwork,
     );
     const localRows = listRowSentences();
-    await runAndSettle(() => clock.advance(6 * MS_PER_HOUR));
+    await runAndSettle(() => clock.advanceTime(6 * MS_PER_HOUR));
     expect(listRowSentences()).not.toEqual(localRows);
 
-    await press('Keep the last values');
-    await press('Keep them');
+    await pressControl('Keep the last values');
+    await pressControl('Keep them');
 
     expect(listRowSentences()).toEqual(localRows);
     expect(screen.getByText('Conditions unavailable – your manual values')).toBeOnTheScreen();
@@ -136,8 +136,8 @@ describe('manual conditions', () => {
   async function enterConditions(texts, pressureSource = 'Weather report') {
     await openSetting(/^Enter conditions myself/);
     await fillFields(texts);
-    await choose(pressureSource);
-    await press('Save conditions');
+    await chooseOption(pressureSource);
+    await pressControl('Save conditions');
   }
 
   test('need only a temperature and an altitude', async () => {
@@ -168,8 +168,8 @@ describe('manual conditions', () => {
     const services = await renderApp(createSeed(METRIC));
     await openSetting(/^Enter conditions myself/);
     await fillFields({ Temperature: '20', Altitude: '1.500' });
-    await press('Change the sign of temperature');
-    await press('Save conditions');
+    await pressControl('Change the sign of temperature');
+    await pressControl('Save conditions');
     const { manualConditions } = (await readStoredData(services)).settings;
     expect(manualConditions).toMatchObject({
       tempF: expect.closeTo(-4),
@@ -187,7 +187,7 @@ describe('manual conditions', () => {
     const { clock, system } = await renderApp(
       createSeed({ manualConditions: createManualConditions() }),
     );
-    clock.jump(2 * MS_PER_DAY);
+    clock.shiftTime(2 * MS_PER_DAY);
     await runAndSettle(system.emitForeground);
     expect(screen.getByText('Manual: 8000 ft, 30 °F, 2 days old')).toBeOnTheScreen();
   });
@@ -199,7 +199,7 @@ describe('the barometer', () => {
       Object.assign(barometer, behaviour),
     );
     await openSetting(/^Enter conditions myself/);
-    await press(/Read this phone/);
+    await pressControl(/Read this phone/);
     return services;
   }
 
@@ -211,7 +211,7 @@ describe('the barometer', () => {
 
   test('times out when it stays silent', async () => {
     const { clock } = await readBarometer({ reading: null });
-    await runAndSettle(() => clock.advance(BAROMETER_TIMEOUT_MS));
+    await runAndSettle(() => clock.advanceTime(BAROMETER_TIMEOUT_MS));
     expect(screen.getByRole('alert')).toHaveTextContent(/gave no reading/);
   });
 

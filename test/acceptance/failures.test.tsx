@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRifle } from '../fakes/records';
-import { fillFields, getCardRow, openRifleForm, press, renderApp } from '../renderApp';
+import { fillFields, getCardRow, openRifleForm, pressControl, renderApp } from '../renderApp';
 
 const SEED = { rifles: [createRifle()] };
 const runSql = (sql) => (services) => services.databaseFile.database.execAsync(sql);
@@ -16,7 +16,7 @@ describe('a database', () => {
     expect(screen.getByText('Your rifles could not be opened')).toBeOnTheScreen();
 
     databaseFile.database.onStatement = () => {};
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(getCardRow(100)).toBeOnTheScreen();
   });
@@ -28,8 +28,8 @@ describe('a database', () => {
 
   test('with an invalid record is archived whole when the user starts afresh', async () => {
     const { databaseFile } = await renderApp(SEED, runSql("UPDATE rifles SET record = '{}'"));
-    await press('Start afresh');
-    await press('Start empty');
+    await pressControl('Start afresh');
+    await pressControl('Start empty');
 
     expect(screen.getByText('Add a rifle to build your card')).toBeOnTheScreen();
     expect(await databaseFile.archived[0].getAllAsync('SELECT record FROM rifles')).toEqual([
@@ -58,8 +58,8 @@ test('a screen that throws offers a way back to the intact draft', async () => {
   await openRifleForm();
   await fillFields({ Name: 'Draft name' });
 
-  await press('Measure');
-  await press('Go back');
+  await pressControl('Measure');
+  await pressControl('Go back');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Draft name');
   consoleError.mockRestore();

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createCustomLoad, createHandloadSeed, createRifle } from '../fakes/records';
 import {
-  choose,
+  chooseOption,
   editRifle,
   fillFields,
   listRowSentences,
   openRifleForm,
-  press,
+  pressControl,
   readStoredData,
   readStoredRifle,
   renderApp,
@@ -17,7 +17,7 @@ const SPARE_LOAD_SEED = { rifles: [createRifle()], customLoads: [createCustomLoa
 
 async function openPicker() {
   await openRifleForm();
-  await press(/\d+ gr/);
+  await pressControl(/\d+ gr/);
 }
 
 const listLoadNames = () =>
@@ -44,9 +44,9 @@ describe('the picker', () => {
   test('filters a cartridge’s loads by maker', async () => {
     await renderApp({ rifles: [createRifle()] });
     await openPicker();
-    await press('6.5 Creedmoor');
-    await press('Makers');
-    await choose(/^Berger/);
+    await pressControl('6.5 Creedmoor');
+    await pressControl('Makers');
+    await chooseOption(/^Berger/);
     expect(new Set(listLoadNames().map((name) => name.split(' ')[3]))).toEqual(new Set(['Berger']));
   });
 
@@ -62,9 +62,9 @@ describe('a custom load', () => {
   test('is found by search and reused', async () => {
     const services = await renderApp(SPARE_LOAD_SEED);
     await editRifle(async () => {
-      await press(/\d+ gr/);
+      await pressControl(/\d+ gr/);
       await fillFields({ 'Search loads': 'handload' });
-      await press(/^\.308 handload/);
+      await pressControl(/^\.308 handload/);
     });
     expect((await readStoredRifle(services)).loadRef).toEqual({ kind: 'custom', id: 'load-1' });
   });
@@ -73,12 +73,12 @@ describe('a custom load', () => {
     await renderApp(createHandloadSeed());
     const previousRows = listRowSentences();
     await editRifle(async () => {
-      await press(/\d+ gr/);
-      await press(/^My loads/);
-      await press('Edit .308 handload');
+      await pressControl(/\d+ gr/);
+      await pressControl(/^My loads/);
+      await pressControl('Edit .308 handload');
       await fillFields({ Chronographed: '2,550' });
-      await press('Save load');
-      await press(/^\.308 handload/);
+      await pressControl('Save load');
+      await pressControl(/^\.308 handload/);
     });
     expect(screen.getByText(/2550 fps measured/)).toBeOnTheScreen();
     expect(listRowSentences()).not.toEqual(previousRows);
@@ -87,17 +87,17 @@ describe('a custom load', () => {
   test('is deleted when no rifle uses it', async () => {
     const services = await renderApp(SPARE_LOAD_SEED);
     await openPicker();
-    await press(/^My loads/);
-    await press('Delete .308 handload');
-    await press('Delete');
+    await pressControl(/^My loads/);
+    await pressControl('Delete .308 handload');
+    await pressControl('Delete');
     expect((await readStoredData(services)).customLoads).toEqual([]);
   });
 
   test('in use is not deleted, and the message names the rifle', async () => {
     await renderApp(createHandloadSeed());
     await openPicker();
-    await press(/^My loads/);
-    await press('Delete .308 handload');
+    await pressControl(/^My loads/);
+    await pressControl('Delete .308 handload');
     expect(screen.getByText(/used by “Tikka T3x”/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
   });
@@ -105,20 +105,20 @@ describe('a custom load', () => {
   test('with a high G7 BC gets a note', async () => {
     await renderApp({ rifles: [createRifle()] });
     await openPicker();
-    await press('Enter my own');
+    await pressControl('Enter my own');
     await fillFields({ BC: '.46' });
-    await choose('G7');
+    await chooseOption('G7');
     expect(screen.getByText(/Is this the G1 figure\?/)).toBeOnTheScreen();
   });
 
   async function deriveBc(textsByLabel, distanceUnit = 'yd') {
     await openPicker();
-    await press('Enter my own');
-    await choose('G7');
-    await press('No BC on the box?');
+    await pressControl('Enter my own');
+    await chooseOption('G7');
+    await pressControl('No BC on the box?');
     await fillFields(textsByLabel);
-    await choose(distanceUnit);
-    await press('Work out BC');
+    await chooseOption(distanceUnit);
+    await pressControl('Work out BC');
   }
 
   // Reference case typical-01: BC 0.243 G7 at 2600 fps has 1912.6 fps at 400 yd.

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { METRIC } from '../createCard';
 import { createHandloadSeed, createManualConditions } from '../fakes/records';
-import { choose, getPointBlankFarLimit, press, readStoredRifle, renderApp } from '../renderApp';
+import {
+  chooseOption,
+  getPointBlankFarLimit,
+  pressControl,
+  readStoredRifle,
+  renderApp,
+} from '../renderApp';
 
 const SEA_LEVEL = { tempF: 59, pressureInHg: 29.92, humidityPct: 0, altitudeFt: 0 };
 
@@ -11,7 +17,7 @@ async function openPointBlank(rifle = {}, settings = {}) {
     ...createHandloadSeed({ vitalZoneIn: 8, ...rifle }),
     settings,
   });
-  await press(/^Point-blank range/);
+  await pressControl(/^Point-blank range/);
   return services;
 }
 
@@ -24,7 +30,7 @@ test('the actual and the recommended zero are compared in figures', async () => 
   expect(
     screen.getByLabelText(/^Highest point, in: Yours \+0\.2, Max PBR \+3\.6$/),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^10 mph drift at the far limit, in: Yours 2\.9/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^10 mph drift at limit, in: Yours 2\.9/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -45,22 +51,22 @@ test.each([
 
 test('a quick zone size changes the card', async () => {
   await openPointBlank();
-  await choose('4 in');
-  await press('Back');
+  await chooseOption('4 in');
+  await pressControl('Back');
   expect(getPointBlankFarLimit()).toBeLessThan(193);
 });
 
 test('the rifle’s own zone size stays on offer', async () => {
   const services = await openPointBlank({ vitalZoneIn: 5 });
-  await choose('8 in');
-  await choose('5 in');
+  await chooseOption('8 in');
+  await chooseOption('5 in');
   expect((await readStoredRifle(services)).vitalZoneIn).toBe(5);
 });
 
 test('a cancelled confirmation records no zero', async () => {
   const services = await openPointBlank();
-  await press(/^I have re-zeroed/);
-  await press('Cancel');
+  await pressControl(/^I have re-zeroed/);
+  await pressControl('Cancel');
   expect((await readStoredRifle(services)).zeroRangeYd).toBe(100);
 });
 
@@ -73,8 +79,8 @@ test('recording the zero clears the offset and replaces the zero conditions', as
     /\d+/.exec(screen.getByRole('button', { name: /^I have re-zeroed/ }).props.accessibilityLabel),
   );
 
-  await press(/^I have re-zeroed/);
-  await press('Record zero');
+  await pressControl(/^I have re-zeroed/);
+  await pressControl('Record zero');
 
   expect(await readStoredRifle(services)).toMatchObject({
     zeroRangeYd: expectedZeroYd,

@@ -5,9 +5,9 @@ import { METRIC } from '../createCard';
 import { failAllWrites } from '../createTestServices';
 import { createHandloadSeed, createRifle, createUserData } from '../fakes/records';
 import {
-  choose,
+  chooseOption,
   openSetting,
-  press,
+  pressControl,
   readStoredData,
   readStoredRifle,
   renderApp,
@@ -16,8 +16,8 @@ import {
 describe('printing', () => {
   test('sends a stock card on Letter paper by default', async () => {
     const { printer } = await renderApp({ rifles: [createRifle()] });
-    await press('Print');
-    await press('Print');
+    await pressControl('Print');
+    await pressControl('Print');
     expect(printer.printed).toMatchObject([
       { widthPt: 612, html: expect.stringContaining('class="stock"') },
     ]);
@@ -25,9 +25,9 @@ describe('printing', () => {
 
   test('shares a metric full page on A4', async () => {
     const { printer } = await renderApp({ rifles: [createRifle()], settings: METRIC });
-    await press('Print');
-    await choose(/^Full page/);
-    await press('Share PDF');
+    await pressControl('Print');
+    await chooseOption(/^Full page/);
+    await pressControl('Share PDF');
     expect(printer.shared).toMatchObject([
       {
         widthPt: 595,
@@ -42,8 +42,8 @@ describe('printing', () => {
       { rifles: [createRifle()] },
       ({ printer }) => (printer.print = () => Promise.reject(new Error('No print service'))),
     );
-    await press('Print');
-    await press('Print');
+    await pressControl('Print');
+    await pressControl('Print');
     expect(screen.getByRole('alert')).toHaveTextContent(/could not be printed/);
   });
 });
@@ -54,14 +54,14 @@ describe('a backup', () => {
   async function pickBackup(phoneSeed, text) {
     const services = await renderApp(phoneSeed, ({ files }) => (files.textToPick = text));
     await openSetting('Back up and restore');
-    await press('Restore from a file');
+    await pressControl('Restore from a file');
     return services;
   }
 
   test('is shared as a dated JSON file', async () => {
     const { files } = await renderApp(createHandloadSeed());
     await openSetting('Back up and restore');
-    await press('Save a backup');
+    await pressControl('Save a backup');
     expect(files.shared[0].fileName).toBe('range-card-backup-2026-11-09.json');
     expect(JSON.parse(files.shared[0].text)).toMatchObject(createHandloadSeed());
   });
@@ -83,8 +83,8 @@ describe('a backup', () => {
 
   test('has nothing to add the second time', async () => {
     await pickBackup(undefined, createBackupText(createHandloadSeed()));
-    await press('Restore');
-    await press('Restore from a file');
+    await pressControl('Restore');
+    await pressControl('Restore from a file');
     expect(screen.getByText(/already on this phone/)).toBeOnTheScreen();
   });
 
@@ -96,8 +96,8 @@ describe('a backup', () => {
       { rifles: [createRifle()] },
       createBackupText({ rifles: [createRifle({ zeroRangeYd: 200 })] }),
     );
-    await choose(choice);
-    await press('Restore');
+    await chooseOption(choice);
+    await pressControl('Restore');
     expect((await readStoredRifle(services)).zeroRangeYd).toBe(expectedZeroYd);
   });
 
@@ -122,7 +122,7 @@ describe('a backup', () => {
   test('reports a failed write', async () => {
     const services = await pickBackup(undefined, createBackupText(createHandloadSeed()));
     await failAllWrites(services);
-    await press('Restore');
+    await pressControl('Restore');
     expect(screen.getByRole('alert')).toHaveTextContent(/Could not save/);
   });
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRifle } from '../fakes/records';
-import { dragLine, fillFields, openRifleForm, press, renderApp } from '../renderApp';
+import { dragLine, fillFields, openRifleForm, pressControl, renderApp } from '../renderApp';
 
 const CALIBRATION = { dpPerMm: 6, screen: { widthDp: 390, heightDp: 844, pixelRatio: 3 } };
 
@@ -28,7 +28,7 @@ test('a keystroke re-renders only its own field', async () => {
 test('a drag re-renders neither the step buttons nor the form', async () => {
   await renderApp({ rifles: [createRifle()], settings: { calibration: CALIBRATION } });
   await openRifleForm();
-  await press('Measure');
+  await pressControl('Measure');
 
   const labels = ['Bolt centre', 'Move bolt line up', 'Zero range'];
   expect(await listRerenderedLabels(labels, () => dragLine('Bolt centre', 20))).toEqual([
@@ -38,7 +38,9 @@ test('a drag re-renders neither the step buttons nor the form', async () => {
 
 test('a key press does not re-render the keypad', async () => {
   await renderApp({ rifles: [createRifle()] });
-  await press('Shot');
+  await pressControl('Shot');
 
-  expect(await listRerenderedLabels(['7', /^Range:/], () => press('3'))).toEqual([/^Range:/]);
+  expect(await listRerenderedLabels(['7', /^Range:/], () => pressControl('3'))).toEqual([
+    /^Range:/,
+  ]);
 });

@@ -10,7 +10,7 @@ import {
   createRifle,
 } from '../fakes/records';
 import {
-  choose,
+  chooseOption,
   editRifle,
   fillFields,
   getCardRow,
@@ -19,7 +19,7 @@ import {
   openRifleForm,
   openTab,
   pickFactoryLoad,
-  press,
+  pressControl,
   readStoredData,
   readStoredRifle,
   renderApp,
@@ -35,7 +35,7 @@ const TWO_RIFLES = {
 };
 
 async function startNewRifle(query = '308 core lokt tipped 150', loadName = /Core-Lokt Tipped/) {
-  await press('Add a rifle');
+  await pressControl('Add a rifle');
   await pickFactoryLoad(query, loadName);
 }
 
@@ -51,23 +51,23 @@ describe('the list', () => {
   test('sets another rifle active', async () => {
     const services = await renderApp(TWO_RIFLES);
     await openTab('Rifles');
-    await choose('Set active: Varmint');
+    await chooseOption('Set active: Varmint');
     expect((await readStoredRifle(services)).name).toBe('Varmint');
   });
 
   test('keeps a rifle whose deletion is cancelled', async () => {
     const services = await renderApp(TWO_RIFLES);
     await openTab('Rifles');
-    await press('Delete Tikka T3x');
-    await press('Cancel');
+    await pressControl('Delete Tikka T3x');
+    await pressControl('Cancel');
     expect((await readStoredData(services)).rifles).toHaveLength(2);
   });
 
   test('returns to the empty card after the last rifle is deleted', async () => {
     await renderApp({ rifles: [createRifle()] });
     await openTab('Rifles');
-    await press('Delete Tikka T3x');
-    await press('Delete');
+    await pressControl('Delete Tikka T3x');
+    await pressControl('Delete');
     await openTab('Card');
     expect(screen.getByText('Add a rifle to build your card')).toBeOnTheScreen();
   });
@@ -75,8 +75,8 @@ describe('the list', () => {
   test('duplicates a rifle and leaves the original', async () => {
     const services = await renderApp(TWO_RIFLES);
     await openTab('Rifles');
-    await press('Duplicate Tikka T3x');
-    await press('Save rifle');
+    await pressControl('Duplicate Tikka T3x');
+    await pressControl('Save rifle');
     const { rifles } = await readStoredData(services);
     expect(rifles).toMatchObject([
       { name: 'Tikka T3x' },
@@ -88,7 +88,7 @@ describe('the list', () => {
   test('refuses a 201st rifle before the form opens', async () => {
     await renderApp(createLargeSeed(200, 1));
     await openTab('Rifles');
-    await press('Add a rifle');
+    await pressControl('Add a rifle');
     expect(screen.getByText(/holds up to 200 rifles/)).toBeOnTheScreen();
   });
 });
@@ -97,7 +97,7 @@ describe('a new rifle', () => {
   test('survives a restart, named after its cartridge', async () => {
     const services = await renderApp();
     await startNewRifle();
-    await press('Save rifle');
+    await pressControl('Save rifle');
     const expectedRows = listRowSentences();
 
     await restartApp(services);
@@ -116,10 +116,10 @@ describe('a new rifle', () => {
 
   test('with a .22 LR load gets rimfire defaults in its untouched fields', async () => {
     const services = await renderApp();
-    await press('Add a rifle');
+    await pressControl('Add a rifle');
     await fillFields({ End: '200' });
     await pickFactoryLoad('22lr norma tac', /TAC-22/);
-    await press('Save rifle');
+    await pressControl('Save rifle');
     expect(await readStoredRifle(services)).toMatchObject({
       zeroRangeYd: 50,
       vitalZoneIn: 2,
@@ -136,7 +136,7 @@ describe('a new rifle', () => {
     );
     await startNewRifle();
     await fillFields({ 'Sight height': '5,08' });
-    await press('Save rifle');
+    await pressControl('Save rifle');
     expect(await readStoredRifle(services)).toMatchObject({
       sightHeightIn: 2,
       dialUnit: 'MRAD',
@@ -152,7 +152,7 @@ describe('the form', () => {
     await openRifleForm();
     await fillFields({ 'Zero range': '200' });
     await failAllWrites(services);
-    await press('Save rifle');
+    await pressControl('Save rifle');
     expect(screen.getByRole('alert')).toHaveTextContent(/Could not save/);
     expect(screen.getByLabelText('Zero range')).toHaveDisplayValue('200');
   });
@@ -161,8 +161,8 @@ describe('the form', () => {
     await renderApp({ rifles: [createRifle()] });
     await openRifleForm();
     await fillFields({ Name: 'Changed' });
-    await press('Back');
-    await press('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Changed');
   });
 
@@ -170,21 +170,20 @@ describe('the form', () => {
     await renderApp({ rifles: [createRifle()] });
     await openRifleForm();
     await fillFields({ Name: 'Changed' });
-    await press('Back');
-    await press('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
     expect(screen.getByRole('button', { name: /^Edit Tikka T3x/ })).toBeOnTheScreen();
   });
 
-  (Platform.OS === 'android' ? test : test.skip)(
-    'asks before Android’s back button discards a change',
-    async () => {
+  if (Platform.OS === 'android') {
+    test('asks before Android’s back button discards a change', async () => {
       await renderApp({ rifles: [createRifle()] });
       await openRifleForm();
       await fillFields({ Name: 'Changed' });
       await runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
       expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
-    },
-  );
+    });
+  }
 
   test('shows an error on blur, not while a number is being typed', async () => {
     await renderApp({ rifles: [createRifle()] });
@@ -199,7 +198,7 @@ describe('the form', () => {
     await renderApp({ rifles: [createRifle()] });
     await openRifleForm();
     await fillFields({ Start: '500' });
-    await press('Save rifle');
+    await pressControl('Save rifle');
     expect(screen.getByRole('alert')).toHaveTextContent(/end farther out/);
     await fillFields({ Start: '50' });
     expect(screen.queryByRole('alert')).toBeNull();
@@ -209,23 +208,23 @@ describe('the form', () => {
     await renderApp(createHandloadSeed({}, WEAKEST_LOAD));
     await openRifleForm();
     await fillFields({ 'Zero range': '600' });
-    await press('Save rifle');
+    await pressControl('Save rifle');
     expect(screen.getByRole('alert')).toHaveTextContent(/cannot be zeroed at 600 yd/);
   });
 
   test('reopens More to show an error inside it', async () => {
     await renderApp({ rifles: [createRifle()] });
     await openRifleForm();
-    await press(/^More/);
+    await pressControl(/^More/);
     await fillFields({ 'Twist, one turn in': '99' });
-    await press(/^More/);
-    await press('Save rifle');
+    await pressControl(/^More/);
+    await pressControl('Save rifle');
     expect(screen.getByRole('alert')).toHaveTextContent(/3 to 40 in/);
   });
 
   test('sets a common click value in one tap', async () => {
     const services = await renderApp({ rifles: [createRifle()] });
-    await editRifle(() => choose('½ MOA'));
+    await editRifle(() => chooseOption('½ MOA'));
     expect((await readStoredRifle(services)).clickValue).toBe(0.5);
   });
 
@@ -233,7 +232,7 @@ describe('the form', () => {
     await renderApp({ rifles: [createRifle()] });
     await editRifle(async () => {
       await fillFields({ 'Muzzle velocity': '800' });
-      await choose('m/s');
+      await chooseOption('m/s');
     });
     expect(screen.getByText(/2625 fps measured/)).toBeOnTheScreen();
   });
@@ -267,9 +266,9 @@ describe('the optional fields', () => {
     async (_unit, settings, offsetText, expectedRow) => {
       await renderApp({ rifles: [createRifle()], settings });
       await editRifle(async () => {
-        await press(/^More/);
+        await pressControl(/^More/);
         await fillFields({ 'Zero range': '100', 'Zero offset': offsetText });
-        await press('Change the sign of zero offset');
+        await pressControl('Change the sign of zero offset');
       });
       expect(getCardRow(100)).toHaveAccessibleName(expectedRow);
     },
@@ -281,7 +280,7 @@ describe('the optional fields', () => {
       settings: { manualConditions: createManualConditions() },
     });
     await editRifle(async () => {
-      await press(/^More/);
+      await pressControl(/^More/);
       await fillFields({ Temperature: '59', Altitude: '0' });
     });
     expect(getCardRow(400)).toHaveAccessibleName(/^400 yards: path 1\.\d inches high/);
@@ -293,8 +292,8 @@ describe('the optional fields', () => {
       settings: { manualConditions: createManualConditions() },
     });
     await editRifle(async () => {
-      await press(/^More/);
-      await press('Use current');
+      await pressControl(/^More/);
+      await pressControl('Use current');
     });
     expect((await readStoredRifle(services)).zeroConditions).toMatchObject({
       tempF: 30,
@@ -306,8 +305,8 @@ describe('the optional fields', () => {
   test('store the way of correcting and a minimum in joules', async () => {
     const services = await renderApp({ rifles: [createRifle()], settings: METRIC });
     await editRifle(async () => {
-      await press(/^More/);
-      await choose('Holdover');
+      await pressControl(/^More/);
+      await chooseOption('Holdover');
       await fillFields({ 'Minimum energy': '2 000' });
     });
     expect(await readStoredRifle(services)).toMatchObject({
@@ -320,7 +319,7 @@ describe('the optional fields', () => {
 describe('a unit switch', () => {
   async function switchUnit(name) {
     await openTab('Settings');
-    await choose(name);
+    await chooseOption(name);
   }
 
   test('and a save, ten times over, leave a metric rifle unchanged', async () => {

@@ -6,7 +6,7 @@ import {
   dragLine,
   fillFields,
   openRifleForm,
-  press,
+  pressControl,
   readStoredData,
   renderApp,
 } from '../renderApp';
@@ -21,7 +21,7 @@ async function openRuler(settings = {}) {
   });
   await openRifleForm();
   await fillFields({ Name: 'Draft name' });
-  await press('Measure');
+  await pressControl('Measure');
   return services;
 }
 
@@ -31,7 +31,7 @@ const getReading = () =>
 test('an uncalibrated ruler leads through the calibration to the ruler', async () => {
   const services = await openRuler({ calibration: null });
   await dragLine('Bottom of card', 85.6 * (DP_PER_MM - 160 / 25.4));
-  await press('Save');
+  await pressControl('Save');
 
   expect(getReading()).toBe('1.50 in');
   expect((await readStoredData(services)).settings.calibration).toEqual({
@@ -43,7 +43,7 @@ test('an uncalibrated ruler leads through the calibration to the ruler', async (
 test('an implausible calibration is refused', async () => {
   const services = await openRuler({ calibration: null });
   await dragLine('Bottom of card', -300);
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(/standard bank card/);
   expect((await readStoredData(services)).settings.calibration).toBeNull();
 });
@@ -57,7 +57,7 @@ test('a change of display size asks for a new calibration', async () => {
 
 test('Use keeps the rest of the draft', async () => {
   await openRuler();
-  await press('Use');
+  await pressControl('Use');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Draft name');
 });
 
@@ -65,7 +65,7 @@ test('a metric ruler reads millimetres and returns centimetres', async () => {
   await openRuler(METRIC);
   await dragLine('Scope centre', -6.9 * DP_PER_MM);
   expect(getReading()).toBe('45.0 mm');
-  await press('Use');
+  await pressControl('Use');
   expect(screen.getByLabelText('Sight height')).toHaveDisplayValue('4.50');
 });
 
@@ -77,7 +77,7 @@ test('the lines cannot cross', async () => {
 
 test('a fine step moves a line by 0.01 in', async () => {
   await openRuler();
-  await press('Move bolt line down');
+  await pressControl('Move bolt line down');
   expect(getReading()).toBe('1.51 in');
 });
 
@@ -94,7 +94,7 @@ test.each([-170, 400])(
   async (distanceDp) => {
     await openRuler();
     await dragLine('Bolt centre', distanceDp);
-    await press('Use');
+    await pressControl('Use');
     expect(screen.getByRole('alert')).toHaveTextContent('Sight height must be from 0.5 to 4 in.');
   },
 );

@@ -4,9 +4,9 @@ import { MS_PER_MINUTE } from '../../src/domain/time';
 import { METRIC, WEAKEST_LOAD } from '../createCard';
 import { createHandloadSeed } from '../fakes/records';
 import {
-  choose,
+  chooseOption,
   listRowSentences,
-  press,
+  pressControl,
   readStoredData,
   renderApp,
   runAndSettle,
@@ -16,13 +16,13 @@ const MRAD = { dialUnit: 'MRAD', clickValue: 0.1 };
 
 async function openShot(rifle = {}, { load = {}, settings = {}, configure = undefined } = {}) {
   const services = await renderApp({ ...createHandloadSeed(rifle, load), settings }, configure);
-  await press('Shot');
+  await pressControl('Shot');
   return services;
 }
 
 async function enterValue(fieldName, digits) {
-  await choose(new RegExp(`^${fieldName}`));
-  for (const digit of digits) await press(digit);
+  await chooseOption(new RegExp(`^${fieldName}`));
+  for (const digit of digits) await pressControl(digit);
 }
 
 const queryAnswer = (axis) =>
@@ -64,16 +64,16 @@ test.each([
 
 test('a card row opens at its range, and the first key replaces it', async () => {
   await renderApp(createHandloadSeed());
-  await press(/^300 yards/);
+  await pressControl(/^300 yards/);
   expect(queryAnswer('Elevation')).toMatch(/up 20 clicks/);
-  await press('4');
+  await pressControl('4');
   expect(screen.getByRole('radio', { name: 'Range: 4 yd' })).toBeChecked();
 });
 
 test('a step button adjusts the range', async () => {
   await openShot();
   await enterValue('Range', '347');
-  await press('−25');
+  await pressControl('−25');
   expect(screen.getByRole('radio', { name: 'Range: 322 yd' })).toBeOnTheScreen();
 });
 
@@ -140,7 +140,7 @@ describe('wind', () => {
     await openShot();
     await enterValue('Range', '400');
     await enterValue('Wind', '10');
-    await choose(side);
+    await chooseOption(side);
     expect(queryAnswer('Wind')).toBe(expectedAnswer);
   });
 
@@ -148,8 +148,8 @@ describe('wind', () => {
     await openShot(MRAD, { settings: METRIC });
     await enterValue('Range', '366');
     await enterValue('Wind', '9');
-    await press('Clock');
-    await choose('1 o’clock');
+    await pressControl('Clock');
+    await chooseOption('1 o’clock');
     expect(queryAnswer('Wind')).toMatch(
       /^Wind: dial right 9 clicks, 0\.9 MRAD, or hold 34\.\d centimetres right$/,
     );
@@ -168,16 +168,16 @@ describe('an angle', () => {
     await openShot({ sightHeightIn: 1.75 });
     await enterValue('Range', '400');
     await enterValue('Angle', '30');
-    await choose('Uphill');
+    await chooseOption('Uphill');
     // Reference case inclined-03.
     expect(queryAnswer('Elevation')).toMatch(/hold 28\.0 inches high/);
   });
 
   test('is read from the sensor', async () => {
     await openShot({}, { configure: ({ inclinometer }) => (inclinometer.reading = -14.6) });
-    await choose(/^Angle/);
-    await press('Measure');
-    await press('Use angle');
+    await chooseOption(/^Angle/);
+    await pressControl('Measure');
+    await pressControl('Use angle');
     expect(screen.getByRole('radio', { name: 'Angle: 15° down' })).toBeOnTheScreen();
   });
 
@@ -202,41 +202,41 @@ describe('an angle and a wind', () => {
   test('each clear in one tap', async () => {
     await openShot();
     await setAngleAndWind();
-    await press('Clear angle');
-    await press('Clear wind');
+    await pressControl('Clear angle');
+    await pressControl('Clear wind');
     expect(listClearButtons()).toEqual([]);
   });
 
   test('reach neither the card nor the database', async () => {
     const services = await renderApp(createHandloadSeed());
     const expected = [listRowSentences(), await readStoredData(services)];
-    await press('Shot');
+    await pressControl('Shot');
     await setAngleAndWind();
-    await press('Back');
+    await pressControl('Back');
     expect([listRowSentences(), await readStoredData(services)]).toEqual(expected);
   });
 
   test('leave only the wind after a glance at the card', async () => {
     await openShot();
     await setAngleAndWind();
-    await press('Back');
-    await press('Shot');
+    await pressControl('Back');
+    await pressControl('Shot');
     expect(listClearButtons()).toEqual(['Clear wind']);
   });
 
   test('reset 30 minutes after they were set', async () => {
     const { clock } = await openShot();
     await setAngleAndWind();
-    await runAndSettle(() => clock.advance(29 * MS_PER_MINUTE));
+    await runAndSettle(() => clock.advanceTime(29 * MS_PER_MINUTE));
     expect(listClearButtons()).toHaveLength(2);
-    await runAndSettle(() => clock.advance(MS_PER_MINUTE));
+    await runAndSettle(() => clock.advanceTime(MS_PER_MINUTE));
     expect(listClearButtons()).toEqual([]);
   });
 
   test('reset when the app returns after 30 minutes in the background', async () => {
     const { clock, system } = await openShot();
     await setAngleAndWind();
-    clock.jump(30 * MS_PER_MINUTE);
+    clock.shiftTime(30 * MS_PER_MINUTE);
     await runAndSettle(system.emitForeground);
     expect(listClearButtons()).toEqual([]);
   });

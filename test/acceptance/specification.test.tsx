@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createRifle } from '../fakes/records';
 import {
-  choose,
+  chooseOption,
   dragLine,
   editRifle,
   fillFields,
@@ -12,7 +12,7 @@ import {
   openRifleForm,
   openTab,
   pickFactoryLoad,
-  press,
+  pressControl,
   readStoredData,
   readStoredRifle,
   renderApp,
@@ -30,10 +30,10 @@ test('1. a fresh install shows the empty card and holds no data', async () => {
 test('2. a factory load gives a card that is zero at 100 yd, under a point-blank range', async () => {
   await renderApp();
 
-  await press('Add a rifle');
+  await pressControl('Add a rifle');
   await pickFactoryLoad('30-06 core lokt 180', /Core-Lokt Pointed Soft Point/);
   await fillFields({ 'Sight height': '1.5', 'Zero range': '100', 'Click value': '0.25' });
-  await press('Save rifle');
+  await pressControl('Save rifle');
 
   expect(getCardRow(100)).toHaveAccessibleName(/path 0\.0 inches; dial 0 clicks/);
   expect(getPointBlankFarLimit()).toBeGreaterThan(100);
@@ -44,11 +44,11 @@ test('3. a custom load replaces the factory load, and the card recomputes', asyn
   const previousRows = listRowSentences();
 
   await editRifle(async () => {
-    await press(/Precision Hunter/);
-    await press('Enter my own');
+    await pressControl(/Precision Hunter/);
+    await pressControl('Enter my own');
     await fillFields({ BC: '0.5', 'Muzzle velocity': '2800' });
-    await choose('G7');
-    await press('Save load');
+    await chooseOption('G7');
+    await pressControl('Save load');
   });
 
   expect(screen.getByText('6.5 Creedmoor, 143 gr · 2800 fps from the box')).toBeOnTheScreen();
@@ -60,7 +60,7 @@ test('4. a muzzle velocity of 6000 shows an error and blocks the save', async ()
 
   await openRifleForm();
   await fillFields({ 'Muzzle velocity': '6000' });
-  await press('Save rifle');
+  await pressControl('Save rifle');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     'Muzzle velocity must be a number from 800 to 4500 fps.',
@@ -71,8 +71,8 @@ test('4. a muzzle velocity of 6000 shows an error and blocks the save', async ()
 test('5. rows from 850 yd are tagged REFERENCE, and 800 yd is not', async () => {
   await renderApp({ rifles: [createRifle({ rangeEnd: 1000 })] });
 
-  await press('Farther');
-  await press('Farther');
+  await pressControl('Farther');
+  await pressControl('Farther');
 
   const hasTag = (range) => within(getCardRow(range)).queryByText('REFERENCE') !== null;
   expect([800, 850, 900, 950, 1000].map(hasTag)).toEqual([false, true, true, true, true]);
@@ -83,7 +83,7 @@ test('6. a card end of 1600 yd is refused with the maximum of 1500', async () =>
 
   await openRifleForm();
   await fillFields({ End: '1600' });
-  await press('Save rifle');
+  await pressControl('Save rifle');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/to 1500 yd/);
 });
@@ -93,7 +93,7 @@ test('7. switching to MRAD with 0.1 clicks recomputes the dial', async () => {
   // 22.2 in at 400 yd is 5.30 MOA, or 1.54 MRAD.
   expect(getCardRow(400)).toHaveAccessibleName(/22\.2 inches low; dial up 21 clicks, 5\.25 MOA/);
 
-  await editRifle(() => choose('MRAD'));
+  await editRifle(() => chooseOption('MRAD'));
 
   expect(getCardRow(400)).toHaveAccessibleName(/22\.2 inches low; dial up 15 clicks, 1\.5 MRAD/);
 });
@@ -110,9 +110,9 @@ test('8. a 4 in vital zone has a shorter point-blank range than an 8 in zone', a
 test('9. offline with the lookup off, the card computes in the standard atmosphere', async () => {
   await renderApp(undefined, ({ weather }) => (weather.response = 'offline'));
 
-  await press('Add a rifle');
+  await pressControl('Add a rifle');
   await pickFactoryLoad('6,5 creed eldx', /Hornady 143 gr Precision Hunter/);
-  await press('Save rifle');
+  await pressControl('Save rifle');
 
   expect(getCardRow(400)).toBeOnTheScreen();
   expect(screen.getByText('Standard atmosphere')).toBeOnTheScreen();
@@ -140,12 +140,12 @@ test('11. ruler lines 38.1 mm apart give a sight height of 1.50 in', async () =>
   });
 
   await openRifleForm();
-  await press('Measure');
+  await pressControl('Measure');
   await dragLine('Bolt centre', (38.1 - 25.4) * 6);
-  await press('Use');
+  await pressControl('Use');
 
   expect(screen.getByLabelText('Sight height')).toHaveDisplayValue('1.50');
-  await press('Save rifle');
+  await pressControl('Save rifle');
   await openTab('Card');
   expect((await readStoredRifle(services)).sightHeightIn).toBe(1.5);
 });

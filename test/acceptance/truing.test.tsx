@@ -2,21 +2,28 @@ import { screen } from '@testing-library/react-native';
 
 import { METRIC } from '../createCard';
 import { createHandloadSeed } from '../fakes/records';
-import { choose, fillFields, openTab, press, readStoredRifle, renderApp } from '../renderApp';
+import {
+  chooseOption,
+  fillFields,
+  openTab,
+  pressControl,
+  readStoredRifle,
+  renderApp,
+} from '../renderApp';
 
 // The box claims 2700 fps. The dials are those of reference case typical-01, at 2600 fps: 104.7 in,
 // 16.67 MOA or 4.85 MRAD at 600 yd (548.6 m).
 async function openTruing(rifle = {}, settings = {}) {
   const services = await renderApp({ ...createHandloadSeed(rifle, { mvFps: 2700 }), settings });
   await openTab('Rifles');
-  await press(/^True the velocity/);
+  await pressControl(/^True the velocity/);
   return services;
 }
 
 async function submitShot(range, dial) {
   await fillFields({ Range: range, 'Dialled up': dial });
-  await press('I shot in these conditions', 'checkbox');
-  await press('Find the velocity');
+  await pressControl('I shot in these conditions', 'checkbox');
+  await pressControl('Find the velocity');
 }
 
 test.each([
@@ -27,9 +34,9 @@ test.each([
   'a dial in %s recovers and saves the velocity',
   async (_units, rifle, settings, dialUnit, range, dial) => {
     const services = await openTruing(rifle, settings);
-    await choose(dialUnit);
+    await chooseOption(dialUnit);
     await submitShot(range, dial);
-    await press('Save as measured velocity');
+    await pressControl('Save as measured velocity');
     expect(Math.abs((await readStoredRifle(services)).measuredMvFps - 2600)).toBeLessThan(5);
   },
 );
@@ -45,16 +52,16 @@ test('the result shows its uncertainty and the card before and after, and is not
 test('the conditions must be confirmed', async () => {
   await openTruing();
   await fillFields({ Range: '600', 'Dialled up': '67' });
-  await press('Find the velocity');
+  await pressControl('Find the velocity');
   expect(screen.getByRole('alert')).toHaveTextContent(/Confirm the conditions/);
 });
 
 test('a change of conditions withdraws the confirmation', async () => {
   await openTruing();
-  await press('I shot in these conditions', 'checkbox');
-  await press('Change conditions');
+  await pressControl('I shot in these conditions', 'checkbox');
+  await pressControl('Change conditions');
   await fillFields({ Temperature: '30', Altitude: '5000' });
-  await press('Save conditions');
+  await pressControl('Save conditions');
   expect(screen.getByRole('checkbox')).not.toBeChecked();
 });
 

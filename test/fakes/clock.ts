@@ -4,9 +4,9 @@ export const START_TIME_MS = new Date(2026, 10, 9, 6, 42).getTime();
 
 export interface FakeClock extends Clock {
   /** Moves the time forward and runs each timer that falls due. */
-  advance(durationMs: number): void;
+  advanceTime(durationMs: number): void;
   /** Moves the time without running timers, as a suspended app or a changed clock does. */
-  jump(durationMs: number): void;
+  shiftTime(durationMs: number): void;
 }
 
 export function createFakeClock(): FakeClock {
@@ -21,10 +21,10 @@ export function createFakeClock(): FakeClock {
       return timer;
     },
     clearTimeout: (timerId) => void timers.delete(timerId as never),
-    jump(durationMs) {
+    shiftTime(durationMs) {
       nowMs += durationMs;
     },
-    advance(durationMs) {
+    advanceTime(durationMs) {
       const endMs = nowMs + durationMs;
       for (;;) {
         const [timer] = [...timers].sort((first, second) => first.dueMs - second.dueMs);

@@ -12,7 +12,7 @@ import { START_TIME_MS } from './clock';
 
 const TIMESTAMP = new Date(START_TIME_MS).toISOString();
 
-export const ELD_X_ID = 'hornady-6-5-creedmoor-143gr-precision-hunter-eld-x';
+const ELD_X_ID = 'hornady-6-5-creedmoor-143gr-precision-hunter-eld-x';
 
 /** A 6.5 Creedmoor with the defaults of a new rifle in yards. */
 export function createRifle(changes: Partial<Rifle> = {}): Rifle {

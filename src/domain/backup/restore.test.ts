@@ -15,7 +15,7 @@ import { serializeBackup } from './backupFile';
 import { parseBackup } from './parseBackup';
 import { applyRestore } from './restore';
 
-function restore(phoneSeed, backupSeed, choice = 'backup') {
+function restoreSeed(phoneSeed, backupSeed, choice = 'backup') {
   const backup = parseBackup(serializeBackup(createUserData(backupSeed), new Date())).value;
   return applyRestore(createUserData(phoneSeed), backup, choice);
 }
@@ -25,19 +25,22 @@ const listCards = (data) =>
 
 test('a restore on an empty phone gives identical cards', () => {
   const property = fc.property(userDataArbitrary, (data) => {
-    expect(listCards(restore({}, data).value)).toEqual(listCards(data));
+    expect(listCards(restoreSeed({}, data).value)).toEqual(listCards(data));
   });
   fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 100 });
 });
 
 test('a second restore changes nothing', () => {
-  const restored = restore({ rifles: [createRifle({ id: 'own' })] }, createHandloadSeed()).value;
-  expect(restore(restored, createHandloadSeed()).value).toEqual(restored);
+  const restored = restoreSeed(
+    { rifles: [createRifle({ id: 'own' })] },
+    createHandloadSeed(),
+  ).value;
+  expect(restoreSeed(restored, createHandloadSeed()).value).toEqual(restored);
 });
 
 test('a phone with rifles keeps its active rifle and its settings', () => {
   const phone = createUserData({ rifles: [createRifle({ id: 'own' })] });
-  const { value } = restore(phone, {
+  const { value } = restoreSeed(phone, {
     rifles: [createRifle()],
     settings: { ...METRIC, manualConditions: createManualConditions() },
   });
@@ -50,7 +53,7 @@ test('a phone with rifles keeps its active rifle and its settings', () => {
 
 test('a restore never turns the lookup on', () => {
   expect(
-    restore({}, { rifles: [createRifle()], settings: { isLookupEnabled: true } }).value.settings
+    restoreSeed({}, { rifles: [createRifle()], settings: { isLookupEnabled: true } }).value.settings
       .isLookupEnabled,
   ).toBe(false);
 });
@@ -59,7 +62,7 @@ test.each([
   ['phone', 2600],
   ['backup', 2700],
 ])('the choice "%s" also decides a custom load', (choice, expectedFps) => {
-  const { value } = restore(
+  const { value } = restoreSeed(
     createHandloadSeed(),
     { customLoads: [createCustomLoad({ mvFps: 2700 })] },
     choice,
@@ -68,13 +71,13 @@ test.each([
 });
 
 test('a backup without an active rifle restores with one', () => {
-  expect(restore({}, { rifles: [createRifle({ isActive: false })] }).value.rifles[0].isActive).toBe(
-    true,
-  );
+  expect(
+    restoreSeed({}, { rifles: [createRifle({ isActive: false })] }).value.rifles[0].isActive,
+  ).toBe(true);
 });
 
 test('a result over the rifle limit is refused', () => {
   expect(
-    restore({ rifles: [createRifle({ id: 'own' })] }, createLargeSeed(200, 1)).message,
+    restoreSeed({ rifles: [createRifle({ id: 'own' })] }, createLargeSeed(200, 1)).message,
   ).toMatch('201 rifles');
 });

@@ -28,7 +28,7 @@ export interface RowText {
 }
 
 const NO_FIGURE: DirectedFigure = { text: NO_VALUE, direction: null };
-export const NO_CORRECTION: CorrectionFigures = {
+const NO_CORRECTION: CorrectionFigures = {
   clicks: NO_FIGURE,
   dial: NO_FIGURE,
   holdover: NO_FIGURE,

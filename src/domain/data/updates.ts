@@ -7,7 +7,7 @@ import { findActiveRifle, type Settings, type UserData } from './userData';
 // Pure transitions of the user data. A failure's message is shown to the user.
 
 export const RIFLE_LIMIT_MESSAGE = `Range Card holds up to ${MAX_RIFLE_COUNT} rifles. Delete one to add another.`;
-export const CUSTOM_LOAD_LIMIT_MESSAGE = `Range Card holds up to ${MAX_CUSTOM_LOAD_COUNT} of your own loads. Delete one to add another.`;
+const CUSTOM_LOAD_LIMIT_MESSAGE = `Range Card holds up to ${MAX_CUSTOM_LOAD_COUNT} of your own loads. Delete one to add another.`;
 const MISSING_RIFLE_MESSAGE = 'This rifle has been deleted.';
 
 export interface RecordStamp {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { findBallisticCoefficient, type DragModel } from '../../ballistics';
 import { createFailure, createSuccess, type Result } from '../result';
-import { convertToStored, UNITS, type UnitSystem } from '../units/units';
+import { UNITS, type UnitSystem } from '../units/units';
 import {
   createFieldSchema,
   createNumberDraft,
@@ -18,7 +18,7 @@ import { dragModelSchema, LOAD_LIMITS, type CustomLoadValues } from './load';
 const MAX_TYPICAL_G7_BC = 0.45;
 
 const DOWNRANGE_LIMITS = { rangeYd: { min: 50, max: 1000 }, velocityFps: { min: 300, max: 4500 } };
-const DEFAULT_DOWNRANGE_DISTANCE = 300;
+const DEFAULT_DOWNRANGE_TEXT = '300';
 
 export interface CustomLoadDraft {
   label: string;
@@ -79,10 +79,10 @@ export interface DownrangeDraft {
 }
 
 export function createDownrangeDraft(mvFps: NumberDraft, units: UnitSystem): DownrangeDraft {
-  const rangeYd = convertToStored(DEFAULT_DOWNRANGE_DISTANCE, units.distance);
   return {
     mvFps,
-    rangeYd: createNumberDraft(rangeYd, units.distance),
+    // As if typed, so that a switch of unit keeps the round number that a box prints.
+    rangeYd: { text: DEFAULT_DOWNRANGE_TEXT, unit: units.distance, sourceValue: null },
     velocityFps: createNumberDraft(null, mvFps.unit),
   };
 }

@@ -13,7 +13,7 @@ export function formatGrams(bulletGr: number): string {
 }
 
 /** "143 gr", or "143 gr (9.3 g)" in the metric system. */
-export function formatBulletWeight(bulletGr: number, units: UnitSystem): string {
+function formatBulletWeight(bulletGr: number, units: UnitSystem): string {
   const grainsText = formatQuantity(bulletGr, UNITS.grain, 1);
   return units.id === 'm' ? `${grainsText} (${formatGrams(bulletGr)})` : grainsText;
 }

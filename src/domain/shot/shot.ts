@@ -49,7 +49,7 @@ export type ShotFailure =
 export type Shot = ShotSolution | { status: ShotFailure };
 
 /** Positive for wind from the right, which needs a correction to the right. */
-export function computeCrosswindMph({ speedMph, clockHour }: Wind): number {
+function computeCrosswindMph({ speedMph, clockHour }: Wind): number {
   return speedMph * Math.sin(clockHour * DEGREES_PER_CLOCK_HOUR * RADIANS_PER_DEGREE);
 }
 

@@ -24,7 +24,7 @@ export interface WidgetRow {
   path: string;
   /** The rifle's own way of correcting, with its direction: "▲14", "14.1 high". */
   correction: string;
-  /** For the lock screen, where a hold has an arrow in place of its word. */
+  /** For two-column layouts, where a hold has an arrow in place of its word. */
   shortCorrection: string;
 }
 
@@ -59,6 +59,8 @@ export function formatWidgetCard(card: Card): WidgetCard {
   const { interval } = card.pointBlank;
   const rows = card.rows.slice(0, WIDGET_ROW_COUNT);
   const correctionUnit = getCorrectionUnit(rifle.correctionMode, card);
+  const correctionHeading =
+    rifle.correctionMode === 'holdover' ? `hold ${correctionUnit}` : correctionUnit;
   const hasReferenceRow = rows.some((row) => row.isReference);
   return {
     rifleId: rifle.id,
@@ -68,8 +70,8 @@ export function formatWidgetCard(card: Card): WidgetCard {
     headings: {
       range: units.distance.symbol + (hasReferenceRow ? ' *ref' : ''),
       path: units.length.symbol,
-      correction: correctionUnit,
-      shortCorrection: rifle.correctionMode === 'holdover' ? 'hold' : correctionUnit,
+      correction: correctionHeading,
+      shortCorrection: correctionHeading,
     },
     rows: rows.map((row) => {
       const text = formatRow(row, card, 'compact');
@@ -118,10 +120,11 @@ export function selectWidgetCard(payload: WidgetPayload, nowMs: number): WidgetC
   return fallback && (nowMs >= fallback.startTimeMs || nowMs < computedAtMs) ? fallback.card : card;
 }
 
-/** Splits rows into the two columns of a short widget, keeping the first three together. */
+/** The two columns of a short widget, with the short form of each correction. */
 export function splitWidgetRows(rows: readonly WidgetRow[]): WidgetRow[][] {
   const columnLength = WIDGET_ROW_COUNT / 2;
-  return [rows.slice(0, columnLength), rows.slice(columnLength)].filter(
+  const shortRows = rows.map((row) => ({ ...row, correction: row.shortCorrection }));
+  return [shortRows.slice(0, columnLength), shortRows.slice(columnLength)].filter(
     (column) => column.length > 0,
   );
 }

@@ -103,10 +103,10 @@ export function ConditionsSection(): ReactElement {
           subtitle={manualText}
           onPress={() => navigation.navigate('ManualConditions')}
         />
-        {source === 'manual' && (
+        {manualConditions && (
           <ListRow
             icon="restore"
-            title="Back to standard"
+            title={source === 'manual' ? 'Back to standard' : 'Clear my conditions'}
             accessory={null}
             onPress={() => runCommand(commands.updateSettings({ manualConditions: null }))}
           />

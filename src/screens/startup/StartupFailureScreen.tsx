@@ -23,13 +23,13 @@ const FAILURE_TEXT: Record<StartupFailure, { title: string; message: string }> =
 interface StartupFailureScreenProps {
   failure: StartupFailure;
   onRetry: () => void;
-  onStartAfresh: () => void;
+  onResetDatabase: () => void;
 }
 
 export function StartupFailureScreen({
   failure,
   onRetry,
-  onStartAfresh,
+  onResetDatabase,
 }: StartupFailureScreenProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -42,7 +42,7 @@ export function StartupFailureScreen({
           title="Start afresh?"
           message="The app will open with no rifles. The old file stays on this phone, set aside. If you have a backup, restore it in Settings."
           onDismiss={() => setIsConfirming(false)}
-          action={{ label: 'Start empty', variant: 'danger', onPress: onStartAfresh }}
+          action={{ label: 'Start empty', variant: 'danger', onPress: onResetDatabase }}
         />
       )}
     </SafeAreaView>

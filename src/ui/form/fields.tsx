@@ -8,6 +8,7 @@ import { changeDraftUnit, type NumberDraft } from '../../domain/validation/draft
 import { IconButton } from '../Button';
 import { SegmentedControl, type SegmentedControlProps } from '../SegmentedControl';
 import { spacing } from '../tokens';
+import { FieldRow } from './FieldRow';
 import { InputBox } from './InputBox';
 
 // Fields of the enclosing `FormProvider`. Each subscribes to its own value only.
@@ -96,7 +97,18 @@ export function NumberField<Draft extends FieldValues>({
   );
 }
 
-export const VELOCITY_UNITS = [UNITS.feetPerSecond, UNITS.metresPerSecond];
+const VELOCITY_UNITS = [UNITS.feetPerSecond, UNITS.metresPerSecond];
+
+/** A whole row. Boxes and chronographs use either unit, whatever the distance unit is. */
+export function VelocityField<Draft extends FieldValues>(
+  props: FieldProps<Draft, NumberDraft>,
+): ReactElement {
+  return (
+    <FieldRow<Draft> names={[props.name]}>
+      <NumberField<Draft> unitOptions={VELOCITY_UNITS} {...props} />
+    </FieldRow>
+  );
+}
 
 type ChoiceFieldProps<Draft extends FieldValues, Value> = Pick<FieldProps<Draft, Value>, 'name'> &
   Omit<SegmentedControlProps<Value>, 'value' | 'onChange'> & { onChange?: (value: Value) => void };

@@ -79,10 +79,8 @@ function listComparisonRows(
     createRow(`Impact at ${SIGHT_IN_DISTANCE} ${distance}, ${length}`, (zero) =>
       formatHeight(zero.sightInPathIn),
     ),
-    createRow(
-      `${formatCardWind(units)} drift at the far limit, ${length}`,
-      ({ farLimitDriftIn }) =>
-        farLimitDriftIn === null ? null : formatLength(farLimitDriftIn, units),
+    createRow(`${formatCardWind(units)} drift at limit, ${length}`, ({ farLimitDriftIn }) =>
+      farLimitDriftIn === null ? null : formatLength(farLimitDriftIn, units),
     ),
   ];
 }

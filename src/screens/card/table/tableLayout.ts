@@ -60,7 +60,7 @@ function measureColumns(
   mode: CorrectionMode,
   { figureSize, correctionSize }: TypeStep,
 ): ColumnWidths {
-  const measure = (size: number, getText: (text: RowText) => string): number =>
+  const measureWidest = (size: number, getText: (text: RowText) => string): number =>
     Math.max(...texts.map((text) => estimateFigureWidth(getText(text), size)));
   const directionWidth =
     mode === 'holdover' ? HOLD_WORD_WIDTH : correctionSize * ARROW_SIZE_RATIO + 2;
@@ -68,26 +68,26 @@ function measureColumns(
   return {
     rangeAndPath: Math.max(
       MIN_WIDTHS.rangeAndPath,
-      measure(figureSize, (text) => text.range) +
+      measureWidest(figureSize, (text) => text.range) +
         RANGE_PATH_GAP +
-        measure(figureSize, (text) => text.path),
+        measureWidest(figureSize, (text) => text.path),
     ),
     correction: Math.max(
       MIN_WIDTHS.correction,
-      measure(correctionSize, (text) => text.elevation[mode].text) + directionWidth,
-      measure(MIN_FIGURE_SIZE, (text) => text.elevation[SECONDARY_MODES[mode]].text) +
+      measureWidest(correctionSize, (text) => text.elevation[mode].text) + directionWidth,
+      measureWidest(MIN_FIGURE_SIZE, (text) => text.elevation[SECONDARY_MODES[mode]].text) +
         secondaryArrowWidth,
     ),
     wind: Math.max(
       MIN_WIDTHS.wind,
-      measure(figureSize, (text) => text.wind),
-      measure(MIN_FIGURE_SIZE, (text) => text.windDial),
+      measureWidest(figureSize, (text) => text.wind),
+      measureWidest(MIN_FIGURE_SIZE, (text) => text.windDial),
     ),
     velocity:
       VELOCITY_GAP +
       Math.max(
         MIN_WIDTHS.velocity,
-        measure(MIN_FIGURE_SIZE, (text) => text.energy),
+        measureWidest(MIN_FIGURE_SIZE, (text) => text.energy),
       ),
   };
 }

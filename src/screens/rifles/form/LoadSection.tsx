@@ -19,7 +19,7 @@ import type { RifleDraft } from '../../../domain/rifles/rifleDraft';
 import { isDraftBlank, parseDraft } from '../../../domain/validation/drafts';
 import { useUnits } from '../../../state/hooks';
 import { FieldRow } from '../../../ui/form/FieldRow';
-import { NumberField, VELOCITY_UNITS } from '../../../ui/form/fields';
+import { VelocityField } from '../../../ui/form/fields';
 import { layout } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Notice } from '../../../ui/Notice';
@@ -78,14 +78,11 @@ export function LoadSection({ onChooseLoad }: { onChooseLoad: () => void }): Rea
         <LoadButton load={load} onPress={onChooseLoad} />
       </FieldRow>
       {loadChangeNotice && <Notice tone="info" message={clearedText + CONFIRM_ZERO_ADVICE} />}
-      <FieldRow<RifleDraft> names={['measuredMvFps']}>
-        <NumberField<RifleDraft>
-          name="measuredMvFps"
-          label="Muzzle velocity"
-          placeholder="If you measured it"
-          unitOptions={VELOCITY_UNITS}
-        />
-      </FieldRow>
+      <VelocityField<RifleDraft>
+        name="measuredMvFps"
+        label="Muzzle velocity"
+        placeholder="If you measured it"
+      />
       {load && <VelocityInUse load={load} />}
     </Section>
   );
@@ -96,7 +93,10 @@ const styles = StyleSheet.create({
     ...layout.panel,
     flex: 1,
     minHeight: 68,
-    paddingHorizontal: spacing.md,
+    gap: spacing.sm,
+    paddingHorizontal: 0,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     borderRadius: radii.control,
   },
   emptyLoadButton: { backgroundColor: colors.surfaceRaised, borderColor: colors.textMuted },

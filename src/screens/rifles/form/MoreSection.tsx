@@ -13,7 +13,7 @@ import { parseDraft } from '../../../domain/validation/drafts';
 import { useSnapshot, useUnits } from '../../../state/hooks';
 import { Button } from '../../../ui/Button';
 import { FieldRow } from '../../../ui/form/FieldRow';
-import { ChoiceField, NumberField, VELOCITY_UNITS } from '../../../ui/form/fields';
+import { ChoiceField, NumberField, VelocityField } from '../../../ui/form/fields';
 import { Icon } from '../../../ui/Icon';
 import { layout } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
@@ -115,14 +115,11 @@ function OptionalFields(): ReactElement {
       <ZeroOffsetSection />
       <ZeroConditionsSection />
       <Section title="Your limits on game">
-        <FieldRow<RifleDraft> names={['minVelocityFps']}>
-          <NumberField<RifleDraft>
-            name="minVelocityFps"
-            label="Minimum velocity"
-            placeholder="None"
-            unitOptions={VELOCITY_UNITS}
-          />
-        </FieldRow>
+        <VelocityField<RifleDraft>
+          name="minVelocityFps"
+          label="Minimum velocity"
+          placeholder="None"
+        />
         <FieldRow<RifleDraft> names={['minEnergyFtLb']}>
           <NumberField<RifleDraft> name="minEnergyFtLb" label="Minimum energy" placeholder="None" />
         </FieldRow>

@@ -15,7 +15,7 @@ import { createNumberDraft } from '../../../domain/validation/drafts';
 import { useUnits } from '../../../state/hooks';
 import { Button } from '../../../ui/Button';
 import { FieldRow } from '../../../ui/form/FieldRow';
-import { NumberField, VELOCITY_UNITS } from '../../../ui/form/fields';
+import { NumberField, VelocityField } from '../../../ui/form/fields';
 import { useDraftForm } from '../../../ui/form/useDraftForm';
 import { layout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
@@ -45,23 +45,11 @@ function DownrangeForm({ onClose }: { onClose: () => void }): ReactElement {
       <Text variant="caption">
         Copy two velocities from the box. The farthest one gives the best BC.
       </Text>
-      <FieldRow<DownrangeDraft> names={['mvFps']}>
-        <NumberField<DownrangeDraft>
-          name="mvFps"
-          label="At the muzzle"
-          unitOptions={VELOCITY_UNITS}
-        />
-      </FieldRow>
+      <VelocityField<DownrangeDraft> name="mvFps" label="At the muzzle" />
       <FieldRow<DownrangeDraft> names={['rangeYd']}>
         <NumberField<DownrangeDraft> name="rangeYd" label="Distance" unitOptions={DISTANCE_UNITS} />
       </FieldRow>
-      <FieldRow<DownrangeDraft> names={['velocityFps']}>
-        <NumberField<DownrangeDraft>
-          name="velocityFps"
-          label="At that distance"
-          unitOptions={VELOCITY_UNITS}
-        />
-      </FieldRow>
+      <VelocityField<DownrangeDraft> name="velocityFps" label="At that distance" />
       <View style={layout.row}>
         <Button label="Cancel" variant="plain" isCompact onPress={onClose} style={layout.fill} />
         <Button

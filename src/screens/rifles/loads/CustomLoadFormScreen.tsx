@@ -21,7 +21,7 @@ import type { EditorScreenProps } from '../../../routes';
 import type { CommandResult } from '../../../state/commands';
 import { useCommands, useServices, useSnapshot, useUnits } from '../../../state/hooks';
 import { FieldRow } from '../../../ui/form/FieldRow';
-import { ChoiceField, NumberField, TextField, VELOCITY_UNITS } from '../../../ui/form/fields';
+import { ChoiceField, NumberField, TextField, VelocityField } from '../../../ui/form/fields';
 import { useDraftForm } from '../../../ui/form/useDraftForm';
 import { layout } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
@@ -116,22 +116,16 @@ export function CustomLoadFormScreen({
         <BcCalculator />
       </Section>
       <Section title="Velocity">
-        <FieldRow<CustomLoadDraft> names={['mvFps']}>
-          <NumberField<CustomLoadDraft>
-            name="mvFps"
-            label="Muzzle velocity"
-            placeholder="As published"
-            unitOptions={VELOCITY_UNITS}
-          />
-        </FieldRow>
-        <FieldRow<CustomLoadDraft> names={['chronoMvFps']}>
-          <NumberField<CustomLoadDraft>
-            name="chronoMvFps"
-            label="Chronographed"
-            placeholder="Optional"
-            unitOptions={VELOCITY_UNITS}
-          />
-        </FieldRow>
+        <VelocityField<CustomLoadDraft>
+          name="mvFps"
+          label="Muzzle velocity"
+          placeholder="As published"
+        />
+        <VelocityField<CustomLoadDraft>
+          name="chronoMvFps"
+          label="Chronographed"
+          placeholder="Optional"
+        />
         <Text variant="caption">
           A chronographed velocity is used in place of the published one.
         </Text>
