@@ -41,6 +41,14 @@ export async function readCardRows(page) {
   return findCardRows(page).evaluateAll((rows) => rows.map((row) => row.ariaLabel));
 }
 
+/** Turns to the next page of the card, and returns whether there was one. */
+export async function turnCardPage(page) {
+  const button = findControl(page, 'Farther');
+  const hasNextPage = (await button.isVisible()) && (await button.isEnabled());
+  if (hasNextPage) await button.click();
+  return hasNextPage;
+}
+
 export async function dragLine(page, name, distancePx) {
   const box = await page.getByRole('slider', { name }).boundingBox();
   const [x, y] = [box.x + box.width - box.height / 2, box.y + box.height / 2];

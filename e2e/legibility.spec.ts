@@ -1,6 +1,14 @@
 import { expect, test } from '@playwright/test';
 
-import { emulatePhone, findCardRows, findControl, openApp, PHONES, pressControl } from './app';
+import {
+  emulatePhone,
+  findCardRows,
+  findControl,
+  openApp,
+  PHONES,
+  pressControl,
+  turnCardPage,
+} from './app';
 
 const MIN_FIGURE_SIZE_PX = 22;
 
@@ -73,15 +81,28 @@ for (const scenario of [
         findControl(page, /^(Point-blank range|No point-blank range)/),
       );
 
-      for (;;) {
+      do {
         await expect
           .poll(() => containers.evaluateAll(listFigureFaults, MIN_FIGURE_SIZE_PX))
           .toEqual([]);
-        if (await findControl(page, 'Farther').isDisabled()) break;
-        await pressControl(page, 'Farther');
-      }
+      } while (await turnCardPage(page));
     });
   }
+}
+
+for (const [fault, style] of [
+  ['small', 'font-size: 21px'],
+  ['clipped', 'max-width: 20px'],
+]) {
+  test(`the check reports a ${fault} figure`, async ({ page }) => {
+    await openApp(page, 'hunter');
+    await page
+      .getByText('2555')
+      .evaluate((element, cssText) => (element.style.cssText += cssText), style);
+    expect(await findCardRows(page).evaluateAll(listFigureFaults, MIN_FIGURE_SIZE_PX)).toContain(
+      `2555 is ${fault}`,
+    );
+  });
 }
 
 test('the whole keypad is on the smallest screen', async ({ page }) => {

@@ -6,11 +6,11 @@ import {
   dragLine,
   emulatePhone,
   fillFields,
-  findControl,
   openApp,
   openTab,
   PHONES,
   pressControl,
+  turnCardPage,
   typeOnKeypad,
 } from './app';
 
@@ -18,7 +18,7 @@ import {
 const SETTLE_MS = 350;
 
 async function pageToEnd(page) {
-  while (await findControl(page, 'Farther').isEnabled()) await pressControl(page, 'Farther');
+  while (await turnCardPage(page));
 }
 
 async function openRifleForm(page) {

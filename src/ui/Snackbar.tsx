@@ -7,7 +7,7 @@ import { radii, spacing } from './tokens';
 
 const VISIBLE_DURATION_MS = 5000;
 /** Clears the tab bar and a screen's main action. */
-const BOTTOM_OFFSET = 76;
+const BOTTOM_OFFSET = 128;
 
 const ShowMessageContext = createContext<((message: string) => void) | null>(null);
 

@@ -74,3 +74,8 @@ export function formatNameList(names: readonly string[]): string {
   const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
   return unlistedCount > 0 ? `${listedText} and ${unlistedCount} more` : listedText;
 }
+
+/** Keeps `text` on one line, with no-break spaces. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -9,7 +9,7 @@ import {
   formatMuzzleVelocity,
 } from '../../domain/loads/formatLoad';
 import { getLoad } from '../../domain/loads/library';
-import { joinDetails } from '../../domain/units/format';
+import { joinDetails, preventLineBreaks } from '../../domain/units/format';
 import { useCommands, useSnapshot } from '../../state/hooks';
 import { Button, IconButton } from '../../ui/Button';
 import { OptionDialog } from '../../ui/Dialog';
@@ -56,8 +56,7 @@ export function CardHeader({ card }: { card: Card }): ReactElement {
   const navigation = useNavigation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { rifle, load, units } = card;
-  // No-break spaces keep the velocity with its source when the line wraps.
-  const velocityText = formatMuzzleVelocity(card.muzzleVelocity, units).replaceAll(' ', '\u00A0');
+  const velocityText = preventLineBreaks(formatMuzzleVelocity(card.muzzleVelocity, units));
   const loadTextStyle = useIsShortScreen() ? styles.compactLoadText : styles.loadText;
 
   return (

@@ -21,7 +21,7 @@ export function AboutScreen(): ReactElement {
     'Reading a row': `Path is where the bullet is, above (+) or below (−) your line of sight. The arrow is the way to dial. Wind is the drift in a ${formatCardWind(units)} crosswind: dial or hold into the wind.`,
     'The load library': `${FACTORY_LOADS.length} loads in ${CARTRIDGES.length} cartridges, with the velocity and BC that each maker publishes. They were gathered by the public data sets of Macieqowski, Clyel, vetalguru, sniperTurk, kevinlchristianson, heybeaux, brianbolze and aeagen36-wq. Check them against your box. Names are their owners’ trademarks.`,
     Credits:
-      'Drag tables by the US Army Ballistic Research Laboratory, as distributed by JBM Ballistics. Weather data by Open-Meteo.com (CC BY 4.0). Barlow typeface by Jeremy Tribby.',
+      'Drag tables by the US Army Ballistic Research Laboratory, as distributed by JBM Ballistics. Weather data by Open-Meteo.com (CC BY 4.0). Barlow typeface by the Barlow Project Authors (SIL Open Font License).',
   };
   return (
     <StackScreen title="About the physics">

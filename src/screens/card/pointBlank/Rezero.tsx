@@ -9,7 +9,7 @@ import {
   SIGHT_IN_DISTANCE,
   type ZeroComparison,
 } from '../../../domain/card/zeroComparison';
-import { formatCount, formatQuantity } from '../../../domain/units/format';
+import { formatCount, formatQuantity, preventLineBreaks } from '../../../domain/units/format';
 import { useCommands } from '../../../state/hooks';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
@@ -54,7 +54,7 @@ export function RezeroInstructions({
             : 'leave the turret'}
         </Text>
         {' and confirm '}
-        <Text variant="strong">{heightText}</Text>
+        <Text variant="strong">{preventLineBreaks(heightText)}</Text>
         {` at ${SIGHT_IN_DISTANCE} ${units.distance.symbol} on paper.`}
       </Text>
     </View>

@@ -97,22 +97,24 @@ export function PagedTable({ card }: { card: Card }): ReactElement {
       </View>
       <View style={styles.footer}>
         <AtmosphereFooter card={card} />
-        <View style={styles.pager}>
-          <Button
-            label="Nearer"
-            isCompact
-            disabled={startIndex === 0}
-            onPress={() => turnPage(-1)}
-            style={styles.pageButton}
-          />
-          <Button
-            label="Farther"
-            isCompact
-            disabled={startIndex === lastStartIndex}
-            onPress={() => turnPage(1)}
-            style={styles.pageButton}
-          />
-        </View>
+        {lastStartIndex > 0 && (
+          <View style={styles.pager}>
+            <Button
+              label="Nearer"
+              isCompact
+              disabled={startIndex === 0}
+              onPress={() => turnPage(-1)}
+              style={styles.pageButton}
+            />
+            <Button
+              label="Farther"
+              isCompact
+              disabled={startIndex === lastStartIndex}
+              onPress={() => turnPage(1)}
+              style={styles.pageButton}
+            />
+          </View>
+        )}
       </View>
     </>
   );
