@@ -7,8 +7,8 @@ import { createDefaultSettings } from '../src/domain/data/userData';
 import { loadUserData } from '../src/storage/userDataStorage';
 import { createTestServices, flushPromises } from './createTestServices';
 
-/** The tab navigator updates its state once more, on a 32 ms timer. */
-const TAB_TRANSITION_MS = 40;
+/** The tab navigator updates its state 32 ms after its animation, which the preset ends in 16 ms. */
+const TAB_TRANSITION_MS = 70;
 
 /** Runs `action`, then lets every promise and render that it causes finish. */
 export async function runAndSettle(action = () => {}) {
@@ -18,10 +18,14 @@ export async function runAndSettle(action = () => {}) {
   });
 }
 
+async function waitForTabTransition() {
+  await runAndSettle();
+  await runAndSettle(() => sleep(TAB_TRANSITION_MS));
+}
+
 async function launchApp(services) {
   await render(<App services={services} />);
-  await screen.findAllByRole('button');
-  await runAndSettle(() => sleep(TAB_TRANSITION_MS));
+  await waitForTabTransition();
 }
 
 /** Starts the app on a database that holds `seed`. `configure` sets up the fakes first. */
@@ -48,7 +52,7 @@ export async function readStoredRifle(services) {
 
 /** Presses the topmost control with this role and name; a dialog's comes after its screen's. */
 export async function pressControl(name, role = 'button') {
-  await fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  await fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
   await runAndSettle();
 }
 
@@ -56,7 +60,7 @@ export const chooseOption = (name) => pressControl(name, 'radio');
 
 export async function openTab(name) {
   await fireEvent.press(screen.getAllByText(name).at(-1));
-  await runAndSettle(() => sleep(TAB_TRANSITION_MS));
+  await waitForTabTransition();
 }
 
 export async function fillFields(textsByLabel) {
