@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -13,6 +12,7 @@ import { IconButton } from './Button';
 import { layout } from './layout';
 import { Text } from './Text';
 import { colors, spacing } from './tokens';
+import { useGoBack } from './useGoBack';
 
 interface ScreenProps {
   title?: string;
@@ -24,12 +24,8 @@ interface ScreenProps {
 }
 
 export function BackButton(): ReactElement {
-  const navigation = useNavigation();
-  // The second tap of a double tap arrives after the screen has lost focus.
-  const handlePress = (): void => {
-    if (navigation.isFocused()) navigation.goBack();
-  };
-  return <IconButton icon="arrow-left" label="Back" color="textPrimary" onPress={handlePress} />;
+  const goBack = useGoBack();
+  return <IconButton icon="arrow-left" label="Back" color="textPrimary" onPress={goBack} />;
 }
 
 /** A screen of a stack, with a back button. */

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRifle } from '../fakes/records';
+import { CALIBRATION, createRifle } from '../fakes/records';
 import { fillFields, getCardRow, openRifleForm, pressControl, renderApp } from '../renderApp';
 
 const SEED = { rifles: [createRifle()] };
@@ -49,8 +49,7 @@ describe('a database', () => {
 
 test('a screen that throws offers a way back to the intact draft', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const calibration = { dpPerMm: 6, screen: { widthDp: 390, heightDp: 844, pixelRatio: 3 } };
-  await renderApp({ ...SEED, settings: { calibration } }, ({ system }) => {
+  await renderApp({ ...SEED, settings: { calibration: CALIBRATION } }, ({ system }) => {
     system.getScreenMetrics = () => {
       throw new Error('Simulated failure');
     };

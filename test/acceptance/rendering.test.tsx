@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRifle } from '../fakes/records';
+import { CALIBRATION, createRifle } from '../fakes/records';
 import { dragLine, fillFields, openRifleForm, pressControl, renderApp } from '../renderApp';
-
-const CALIBRATION = { dpPerMm: 6, screen: { widthDp: 390, heightDp: 844, pixelRatio: 3 } };
 
 /** An element receives a new props object whenever its component renders. */
 async function listRerenderedLabels(labels, action) {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { METRIC } from '../createCard';
-import { createRifle } from '../fakes/records';
+import { CALIBRATION, createRifle } from '../fakes/records';
 import {
   dragLine,
   fillFields,
@@ -11,8 +11,7 @@ import {
   renderApp,
 } from '../renderApp';
 
-const DP_PER_MM = 6;
-const CALIBRATION = { dpPerMm: DP_PER_MM, screen: { widthDp: 390, heightDp: 844, pixelRatio: 3 } };
+const DP_PER_MM = CALIBRATION.dpPerMm;
 
 async function openRuler(settings = {}) {
   const services = await renderApp({

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { createRifle } from '../fakes/records';
+import { CALIBRATION, createRifle } from '../fakes/records';
 import {
   chooseOption,
   dragLine,
@@ -133,10 +133,9 @@ test('10. a failed lookup without cached values shows the banner and standard fi
 });
 
 test('11. ruler lines 38.1 mm apart give a sight height of 1.50 in', async () => {
-  const calibration = { dpPerMm: 6, screen: { widthDp: 390, heightDp: 844, pixelRatio: 3 } };
   const services = await renderApp({
     rifles: [createRifle({ sightHeightIn: 1 })],
-    settings: { calibration },
+    settings: { calibration: CALIBRATION },
   });
 
   await openRifleForm();

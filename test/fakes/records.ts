@@ -7,10 +7,17 @@ import {
 import type { CustomLoad } from '../../src/domain/loads/load';
 import type { Rifle } from '../../src/domain/rifles/rifle';
 import { getDefaultRifleValues } from '../../src/domain/rifles/rifleDefaults';
+import type { Calibration } from '../../src/domain/ruler/calibration';
 import { UNIT_SYSTEMS } from '../../src/domain/units/units';
 import { START_TIME_MS } from './clock';
 
 const TIMESTAMP = new Date(START_TIME_MS).toISOString();
+
+/** For the screen that the fake system reports. */
+export const CALIBRATION: Calibration = {
+  dpPerMm: 6,
+  screen: { widthDp: 390, heightDp: 844, pixelRatio: 3 },
+};
 
 const ELD_X_ID = 'hornady-6-5-creedmoor-143gr-precision-hunter-eld-x';
 

@@ -12,6 +12,7 @@ import type {
   WidgetHost,
 } from '../../src/services';
 import { createFakeClock, type FakeClock } from './clock';
+import { CALIBRATION } from './records';
 import {
   createFakeLocation,
   createFakeWeather,
@@ -115,7 +116,7 @@ export function createFakeServices(databaseFile: DatabaseFile): FakeServices {
       loggedErrors: [],
       createId: () => `id-${++idCount}`,
       getRegionDistanceUnit: () => 'yd',
-      getScreenMetrics: () => ({ widthDp: 390, heightDp: 844, pixelRatio: 3 }),
+      getScreenMetrics: () => CALIBRATION.screen,
       subscribeToForeground: foregrounds.subscribe,
       emitForeground: foregrounds.emit,
       hideSplashScreen() {},

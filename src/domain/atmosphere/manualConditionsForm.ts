@@ -12,7 +12,7 @@ import {
   parseDraft,
   type NumberDraft,
 } from '../validation/drafts';
-import { formatLimits, isWithinLimits } from '../validation/limits';
+import { formatLimits, formatLimitsError, isWithinLimits } from '../validation/limits';
 import { ATMOSPHERE_LIMITS, type ManualConditions, type PressureKind } from './conditions';
 import { formatPressure } from './formatConditions';
 
@@ -84,12 +84,8 @@ export function createManualConditionsFormSchema(
 
     if (hasPressure && fields.pressureKind === 'station') {
       if (pressureInHg === null || !isWithinLimits(pressureInHg, stationPressureInHg)) {
-        const limitsText = formatLimits(stationPressureInHg, units.pressure);
-        return addFieldIssue(
-          context,
-          'pressureInHg',
-          `Pressure must be a number from ${limitsText}.`,
-        );
+        const message = formatLimitsError('Pressure', stationPressureInHg, units.pressure);
+        return addFieldIssue(context, 'pressureInHg', message);
       }
       const error =
         altitudeFt === null ? null : findStationPressureError(pressureInHg, altitudeFt, units);
@@ -106,8 +102,8 @@ export function createManualConditionsFormSchema(
       return addFieldIssue(context, 'pressureInHg', message);
     }
     if (altitudeFt === null || !isWithinLimits(altitudeFt, altitudeLimits)) {
-      const limitsText = formatLimits(altitudeLimits, units.altitude);
-      return addFieldIssue(context, 'altitudeFt', `Altitude must be a number from ${limitsText}.`);
+      const message = formatLimitsError('Altitude', altitudeLimits, units.altitude);
+      return addFieldIssue(context, 'altitudeFt', message);
     }
     return { ...common, pressureKind: 'seaLevel', pressureInHg, altitudeFt };
   });

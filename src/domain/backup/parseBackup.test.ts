@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import {
+  CALIBRATION,
   createHandloadSeed,
   createLargeSeed,
   createObservation,
@@ -85,9 +86,12 @@ test.each([
 });
 
 test('a backup holds no calibration, observation or lookup setting', () => {
-  const calibration = { dpPerMm: 6, screen: { widthDp: 390, heightDp: 844, pixelRatio: 3 } };
   const data = createUserData({
-    settings: { calibration, isLookupEnabled: true, observation: createObservation(0) },
+    settings: {
+      calibration: CALIBRATION,
+      isLookupEnabled: true,
+      observation: createObservation(0),
+    },
   });
   expect(serializeBackup(data, new Date())).not.toMatch(/calibration|observation|lookup/i);
 });

@@ -1,5 +1,4 @@
-import { formatQuantity } from '../units/format';
-import type { UnitSystem } from '../units/units';
+import { convertToDisplay, type UnitSystem } from '../units/units';
 import type { Card } from './buildCard';
 import { formatLength } from './formatCorrection';
 import { REFERENCE_THRESHOLD_YD } from './impact';
@@ -21,23 +20,24 @@ export function formatAboveZone({ pointBlank, units }: Card): string | null {
 }
 
 /** "Below your minimum energy past 412 yd". */
-export function formatMinimumLimit({ minimumLimit, units }: Card): string | null {
+function formatMinimumLimit({ minimumLimit, units }: Card): string | null {
   if (!minimumLimit) return null;
   const { quantity, range } = minimumLimit;
   const rangeText = range === 0 ? 'from the muzzle' : `past ${range} ${units.distance.symbol}`;
   return `Below your minimum ${quantity} ${rangeText}`;
 }
 
+/** The warnings that stand under the point-blank range, on screen and on paper. */
+export function listWarnings(card: Card): string[] {
+  return [formatAboveZone(card), formatMinimumLimit(card)].filter((text) => text !== null);
+}
+
 /** "800 yd", "730 m". */
 export function formatReferenceThreshold(units: UnitSystem): string {
-  const threshold = Math.floor((REFERENCE_THRESHOLD_YD * units.distance.scale) / 10) * 10;
+  const threshold = Math.floor(convertToDisplay(REFERENCE_THRESHOLD_YD, units.distance) / 10) * 10;
   return `${threshold} ${units.distance.symbol}`;
 }
 
 export function formatAccuracyNote(units: UnitSystem): string {
   return `Less accurate past about ${formatReferenceThreshold(units)}`;
-}
-
-export function formatUnreachableZero({ rifle, units }: Card): string {
-  return `This load cannot be zeroed at ${formatQuantity(rifle.zeroRangeYd, units.distance, 1)}`;
 }

@@ -11,7 +11,7 @@ import {
   parseDraft,
   type NumberDraft,
 } from '../validation/drafts';
-import { formatLimits } from '../validation/limits';
+import { formatLimits, formatLimitsError } from '../validation/limits';
 import { dragModelSchema, LOAD_LIMITS, type CustomLoadValues } from './load';
 
 /** Few hunting bullets exceed this G7 BC, while many G1 figures do. */
@@ -56,7 +56,7 @@ export const customLoadFormSchema: z.ZodType<CustomLoadValues, CustomLoadDraft> 
       .number()
       .min(
         LOAD_LIMITS.bulletGr.min,
-        `Bullet weight must be a number from ${formatLimits(LOAD_LIMITS.bulletGr, UNITS.grain)}.`,
+        formatLimitsError('Bullet weight', LOAD_LIMITS.bulletGr, UNITS.grain),
       ),
   ),
   bc: createFieldSchema({ name: 'BC', limits: LOAD_LIMITS.bc }),

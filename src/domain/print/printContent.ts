@@ -1,15 +1,10 @@
 import { formatConditionsSource, formatWeatherValues } from '../atmosphere/formatConditions';
 import type { Card } from '../card/buildCard';
-import {
-  formatAboveZone,
-  formatInterval,
-  formatMinimumLimit,
-  formatUnreachableZero,
-  NO_POINT_BLANK_TEXT,
-} from '../card/formatSummary';
+import { formatInterval, listWarnings, NO_POINT_BLANK_TEXT } from '../card/formatSummary';
 import { formatLoadWithCartridge, formatMuzzleVelocity } from '../loads/formatLoad';
 import {
   formatClickValue,
+  formatUnreachableZero,
   formatVitalZone,
   formatZero,
   formatZeroConditions,
@@ -31,7 +26,7 @@ export interface PrintContent {
 function formatPointBlank(card: Card): string {
   const { rifle, units } = card;
   const { interval } = card.pointBlank;
-  if (!card.isZeroReachable) return formatUnreachableZero(card);
+  if (!card.isZeroReachable) return formatUnreachableZero(rifle, units);
   const rangeText = interval
     ? `PBR ${formatInterval(interval)} ${units.distance.symbol}`
     : NO_POINT_BLANK_TEXT;
@@ -50,7 +45,7 @@ export function createPrintContent(card: Card, date: Date): PrintContent {
       `${formatClickValue(rifle)} clicks`,
     ),
     pointBlank: formatPointBlank(card),
-    warnings: [formatAboveZone(card), formatMinimumLimit(card)].filter((text) => text !== null),
+    warnings: listWarnings(card),
     conditions: joinDetails(
       formatConditionsSource(conditions, units),
       conditions.source !== 'standard' && formatWeatherValues(conditions, units),

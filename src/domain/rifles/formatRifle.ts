@@ -26,6 +26,10 @@ export function formatZero(
   return `${offsetText} ${zeroOffsetIn > 0 ? 'high' : 'low'} at ${rangeText}`;
 }
 
+export function formatUnreachableZero({ zeroRangeYd }: RifleValues, units: UnitSystem): string {
+  return `This load cannot be zeroed at ${formatQuantity(zeroRangeYd, units.distance, 1)}`;
+}
+
 /** "zeroed at 800 ft, 70 °F", or null for a rifle without zero conditions. */
 export function formatZeroConditions(
   { zeroConditions }: RifleValues,

@@ -5,7 +5,6 @@ import { ATMOSPHERE_LIMITS, type ZeroConditions } from '../atmosphere/conditions
 import { getCartridgeLabel } from '../loads/formatLoad';
 import { findLoad } from '../loads/library';
 import { LOAD_LIMITS, type CustomLoad, type LoadRef } from '../loads/load';
-import { formatQuantity } from '../units/format';
 import type { UnitSystem } from '../units/units';
 import {
   addFieldIssue,
@@ -14,6 +13,7 @@ import {
   nameFieldSchema,
   type NumberDraft,
 } from '../validation/drafts';
+import { formatUnreachableZero } from './formatRifle';
 import { countGridRows, getMaxDisplayRange, MAX_ROW_COUNT, type RangeGrid } from './rangeGrid';
 import {
   CLICK_VALUE_LIMITS,
@@ -131,8 +131,7 @@ export function createRifleFormSchema({
           : mergeZeroConditions(zeroTempF, zeroAltitudeFt, zeroConditionsSource),
     };
     if (!solveTrajectory(createTrajectoryInput(values, load, atmosphere), 0)) {
-      const rangeText = formatQuantity(values.zeroRangeYd, units.distance, 1);
-      const message = `This load cannot be zeroed at ${rangeText}. Choose a shorter zero range.`;
+      const message = `${formatUnreachableZero(values, units)}. Choose a shorter zero range.`;
       return addFieldIssue(context, 'zeroRangeYd', message);
     }
     return values;

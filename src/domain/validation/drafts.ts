@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { parseNumberInput } from '../parseNumberInput';
 import { CONVERSION_EPSILON, formatValue } from '../units/format';
 import { convertToDisplay, convertToStored, type Unit } from '../units/units';
-import { clampToLimits, formatLimits, MAX_NAME_LENGTH, type Limits } from './limits';
+import { clampToLimits, formatLimitsError, MAX_NAME_LENGTH, type Limits } from './limits';
 
 /** The state of a numeric form field. */
 export interface NumberDraft {
@@ -57,7 +57,7 @@ function parseField(draft: NumberDraft, field: NumberField, context: z.Refinemen
   const limits = typeof field.limits === 'function' ? field.limits(draft.unit) : field.limits;
   const value = parseDraft(draft, limits);
   if (value !== null) return value;
-  context.addIssue(`${field.name} must be a number from ${formatLimits(limits, draft.unit)}.`);
+  context.addIssue(formatLimitsError(field.name, limits, draft.unit));
   return z.NEVER;
 }
 

@@ -37,6 +37,11 @@ export function formatLimits(limits: Limits, unit: Unit): string {
   );
 }
 
+/** A form's message for a value that is malformed or outside `limits`. */
+export function formatLimitsError(fieldName: string, limits: Limits, unit: Unit): string {
+  return `${fieldName} must be a number from ${formatLimits(limits, unit)}.`;
+}
+
 // Each message below completes the sentence "<key> …" in a backup file's error.
 
 export function createBoundedSchema({ min, max }: Limits): z.ZodNumber {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Card } from '../../domain/card/buildCard';
-import { formatUnreachableZero } from '../../domain/card/formatSummary';
+import { formatUnreachableZero } from '../../domain/rifles/formatRifle';
 import { useSnapshot } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -38,7 +38,7 @@ function UnreachableZero({ card }: { card: Card }): ReactElement {
     <EmptyState
       icon="crosshairs-off"
       title="Out of reach"
-      message={`${formatUnreachableZero(card)}. Choose a shorter zero range, or check the load.`}
+      message={`${formatUnreachableZero(card.rifle, card.units)}. Choose a shorter zero range, or check the load.`}
     >
       <Button
         label="Edit rifle"

@@ -3,11 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Card } from '../../../domain/card/buildCard';
-import {
-  formatAboveZone,
-  formatMinimumLimit,
-  NO_POINT_BLANK_TEXT,
-} from '../../../domain/card/formatSummary';
+import { listWarnings, NO_POINT_BLANK_TEXT } from '../../../domain/card/formatSummary';
 import { formatVitalZone, formatZero } from '../../../domain/rifles/formatRifle';
 import { formatValue, joinDetails } from '../../../domain/units/format';
 import { Figure } from '../../../ui/Figure';
@@ -71,9 +67,7 @@ export function PointBlankSummary({ card }: { card: Card }): ReactElement {
   const figureSize = useIsShortScreen() ? 56 : 80;
   const { rifle, units, pointBlank } = card;
   const setupText = joinDetails(formatVitalZone(rifle, units), formatZero(rifle, units));
-  const warnings = [formatAboveZone(card), formatMinimumLimit(card)].filter(
-    (text) => text !== null,
-  );
+  const warnings = listWarnings(card);
   const hintParts = listHintParts(card);
   const intervalSentence = pointBlank.interval
     ? `Point-blank range ${pointBlank.interval.near} to ${pointBlank.interval.far} ${units.distance.spokenName}`

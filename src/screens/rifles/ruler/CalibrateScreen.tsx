@@ -7,13 +7,13 @@ import {
   NOMINAL_DP_PER_MM,
 } from '../../../domain/ruler/calibration';
 import { clampToLimits } from '../../../domain/validation/limits';
-import type { RootScreenProps } from '../../../routes';
 import { useCommands, useServices } from '../../../state/hooks';
 import { Button } from '../../../ui/Button';
 import { layout } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { colors, fontFamilies, spacing } from '../../../ui/tokens';
+import { useGoBack } from '../../../ui/useGoBack';
 import { useCalibration } from '../../shared/useCalibration';
 import { DraggableLine, HANDLE_SIZE } from './DraggableLine';
 import { FineStepButtons } from './FineStepButtons';
@@ -113,8 +113,9 @@ export function Calibrator({ onSaved }: { onSaved?: () => void }): ReactElement 
   );
 }
 
-export function CalibrateScreen({ navigation }: RootScreenProps<'Calibrate'>): ReactElement {
-  return <Calibrator onSaved={() => navigation.isFocused() && navigation.goBack()} />;
+export function CalibrateScreen(): ReactElement {
+  const goBack = useGoBack();
+  return <Calibrator onSaved={goBack} />;
 }
 
 const styles = StyleSheet.create({

@@ -17,6 +17,7 @@ import { Notice } from '../../../ui/Notice';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
 import { colors } from '../../../ui/tokens';
+import { useGoBack } from '../../../ui/useGoBack';
 import { useCalibration } from '../../shared/useCalibration';
 import { useRifleEditor } from '../rifleEditorContext';
 import { Calibrator } from './CalibrateScreen';
@@ -38,6 +39,7 @@ const UNIT_OPTIONS = (['inch', 'millimetre'] as const).map((value) => ({
 
 function Ruler({ calibration }: { calibration: Calibration }): ReactElement {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const { system } = useServices();
   const units = useUnits();
   const { form, setFields } = useRifleEditor();
@@ -79,7 +81,7 @@ function Ruler({ calibration }: { calibration: Calibration }): ReactElement {
       units.length.inputDecimals,
     );
     setFields({ sightHeightIn: { ...createNumberDraft(sightHeightIn, units.length), text } });
-    if (navigation.isFocused()) navigation.goBack();
+    goBack();
   }
 
   const renderLine = (name: LineName, label: string): ReactElement => (
